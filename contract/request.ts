@@ -1,0 +1,20 @@
+export interface HttpRequest {
+  method: string;
+  url: string;
+  /** Goes in the query string. */
+  params?: object;
+  /** Goes in the JSON body. */
+  data?: object;
+}
+
+/** Spreads a route's input over its path, and its query or body. */
+export function toRequest(route: string, input: object): HttpRequest {
+  const [method, path] = route.split(' ');
+  const rest: Record<string, unknown> = { ...input };
+  const url = path.replace(/:(\w+)/g, (_match, name: string) => {
+    const value = String(rest[name]);
+    delete rest[name];
+    return encodeURIComponent(value);
+  });
+  return method === 'GET' || method === 'DELETE' ? { method, url, params: rest } : { method, url, data: rest };
+}
