@@ -2,37 +2,37 @@
 export type Day = string;
 
 export const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
-/** The date that clocks in `timeZone` show at `instant`. Throws for an unknown zone. */
-export function dayIn(timeZone: string, instant: Date | number): Day {
+/** What clocks in `timeZone` show at `instant`, as if it were UTC. Throws for an unknown zone. */
+function wallClock(timeZone: string, instant: Date | number): number {
   const key = timeZone.toLowerCase();
   let format = formats.get(key);
   if (!format) {
-    format = new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+    const part = 'numeric';
+    const parts = { year: part, month: part, day: part, hour: part, minute: part } as const;
+    format = new Intl.DateTimeFormat('en-US', { timeZone, hour12: false, ...parts });
     formats.set(key, format);
   }
-  const [month, date, year] = format.format(instant).split('/');
-  return `${year.padStart(4, '0')}-${month}-${date}`;
+  const [month, date, year, hour, minute] = format.format(instant).split(/\D+/).map(Number);
+  // Some engines call the first hour of the day 24.
+  return Date.UTC(year, month - 1, date, hour % 24, minute);
 }
 
-export function addDays(day: Day, count: number): Day {
-  return new Date(Date.parse(day) + count * 24 * HOUR_MS).toISOString().slice(0, 10);
+export const utcDay = (instant: Date | number): Day => new Date(instant).toISOString().slice(0, 10);
+
+export const dayIn = (timeZone: string, instant: Date | number): Day => utcDay(wallClock(timeZone, instant));
+
+export const addDays = (day: Day, count: number): Day => utcDay(Date.parse(day) + count * DAY_MS);
+
+/** When clocks first show `time` (HH:MM) on `day`. A time that a clock change skips moves forward. */
+export function instantIn(timeZone: string, day: Day, time: string): Date {
+  const wanted = Date.parse(`${day}T${time}Z`);
+  const withOffsetAt = (probe: number): number => wanted - (wallClock(timeZone, probe) - probe);
+  const candidates = [withOffsetAt(wanted - DAY_MS), withOffsetAt(wanted + DAY_MS)];
+  return new Date(candidates.find(instant => wallClock(timeZone, instant) === wanted) ?? candidates[0]);
 }
 
-/**
- * The first instant after `day` in `timeZone`. Found by halving, since clock changes make days of
- * 23 to 25 hours and can skip midnight itself. Every zone's offset is a multiple of 15 minutes.
- */
-export function endOfDay(timeZone: string, day: Day): Date {
-  const step = HOUR_MS / 4;
-  let inside = (Date.parse(day) + 9 * HOUR_MS) / step;
-  let after = (Date.parse(day) + 37 * HOUR_MS) / step;
-  while (after - inside > 1) {
-    const middle = Math.floor((inside + after) / 2);
-    if (dayIn(timeZone, middle * step) > day) after = middle;
-    else inside = middle;
-  }
-  return new Date(after * step);
-}
+export const endOfDay = (timeZone: string, day: Day): Date => instantIn(timeZone, addDays(day, 1), '00:00');

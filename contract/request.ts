@@ -16,5 +16,7 @@ export function toRequest(route: string, input: object): HttpRequest {
     delete rest[name];
     return encodeURIComponent(value);
   });
-  return method === 'GET' || method === 'DELETE' ? { method, url, params: rest } : { method, url, data: rest };
+  return method === 'GET' || method === 'DELETE'
+    ? { method, url, params: rest }
+    : { method, url, data: rest };
 }

@@ -42,7 +42,7 @@ const inviteCode = { code: text(textRules.inviteCode) };
 const writtenAt = instant.optional().describe('when the person pressed Submit or Delete');
 const sharedGroupIds = z.array(id).max(500);
 const signedIn = z.object({ customToken: z.string() });
-const webAuthnOptions = z.looseObject({ challenge: z.string() });
+const webAuthnOptions = z.object({ challenge: z.string() }).describe('WebAuthn options, in their JSON form');
 const credential = {
   id: token,
   rawId: token,
@@ -151,7 +151,11 @@ export const signedInRoutes = {
   ),
   'POST /groups': route(
     'Creates a group in the caller’s time zone, with the caller as leader.',
-    { id: id.optional(), name: text(textRules.groupName), description: text(textRules.description).optional() },
+    {
+      id: id.optional(),
+      name: text(textRules.groupName),
+      description: text(textRules.description).optional(),
+    },
     group,
     'slow_down',
   ),

@@ -1,0 +1,36 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Messaging } from 'firebase-admin/messaging';
+import type { Kysely } from 'kysely';
+import type { PgBoss } from 'pg-boss';
+import type { Tables } from './database/tables.ts';
+import type { Plan } from './study/plan.ts';
+
+export interface PasskeySettings {
+  domain: string;
+  origins: string[];
+  iosAppId: string;
+  androidPackage: string;
+  androidFingerprints: string[];
+}
+
+/** The server's only way to the outside world, the clock included. */
+export interface Context {
+  db: Kysely<Tables>;
+  jobs: PgBoss;
+  now: () => Date;
+  plan: Plan;
+  mail: (to: string, subject: string, text: string) => Promise<void>;
+  auth: Auth;
+  /** Null only on a local stack that has no Firestore emulator. */
+  firestore: Firestore | null;
+  messaging: Messaging;
+  passkeys: PasskeySettings;
+  report: (error: unknown, during: string) => void;
+}
+
+/** Runs `work` in one transaction, with the clock held still so that it sees a single date. */
+export function transaction<Result>(ctx: Context, work: (tx: Context) => Promise<Result>): Promise<Result> {
+  const now = ctx.now();
+  return ctx.db.transaction().execute(db => work({ ...ctx, db, now: () => now }));
+}

@@ -1,0 +1,98 @@
+import type { Generated } from 'kysely';
+import type { Day } from '../../../contract/days.ts';
+import type { Member } from '../../../contract/entities.ts';
+
+export interface Tables {
+  users: {
+    id: Generated<string>;
+    email: string;
+    displayName: Generated<string>;
+    timeZone: Generated<string>;
+    reminderOn: Generated<boolean>;
+    reminderTime: Generated<string>;
+    reminderChosen: Generated<boolean>;
+    nextReminderAt: Date | null;
+    lastRemindedDay: Day | null;
+    nudgesOn: Generated<boolean>;
+    personalStreak: Generated<number>;
+    lastPersonalDay: Day | null;
+    createdAt: Date;
+  };
+  signInCodes: { emailHash: string; codeHash: string; tries: number; expiresAt: Date };
+  passkeys: { id: string; userId: string; publicKey: Uint8Array; counter: number };
+  passkeyChallenges: { challenge: string; purpose: string; expiresAt: Date };
+  rateLimits: { key: string; spent: number; expiresAt: Date };
+  devices: { id: string; userId: string; pushToken: string; platform: 'ios' | 'android'; updatedAt: Date };
+  studyItems: {
+    id: Generated<string>;
+    day: Day;
+    reference: string;
+    passageText: string;
+    translation: string;
+    title: string;
+    prompts: string[];
+    publishedAt: Date;
+  };
+  groups: {
+    id: Generated<string>;
+    name: string;
+    description: string;
+    createdBy: string | null;
+    timeZone: string;
+    reminderHour: Generated<number>;
+    streak: Generated<number>;
+    bestStreak: Generated<number>;
+    lastCountedDay: Day | null;
+    memberCount: Generated<number>;
+    openDay: Day;
+    respondedCount: Generated<number>;
+    nextMidnight: Date;
+    createdAt: Date;
+    deletedAt: Date | null;
+  };
+  memberships: {
+    groupId: string;
+    userId: string;
+    seq: Generated<number>;
+    role: Member['role'];
+    status: 'active' | 'removed' | 'left';
+    joinedAt: Date;
+  };
+  inviteCodes: {
+    code: string;
+    groupId: string;
+    createdBy: string | null;
+    createdAt: Date;
+    expiresAt: Date;
+    revoked: Generated<boolean>;
+  };
+  responses: {
+    id: string;
+    userId: string;
+    studyItemId: string;
+    day: Day;
+    text: string;
+    createdAt: Date;
+    editedAt: Date | null;
+    deleted: Generated<boolean>;
+  };
+  messages: {
+    id: Generated<string>;
+    groupId: string;
+    day: Day;
+    seq: Generated<number>;
+    version: Generated<number>;
+    authorId: string | null;
+    responseId: string | null;
+    text: string;
+    createdAt: Date;
+    editedAt: Date | null;
+    deleted: Generated<boolean>;
+  };
+  groupDays: { groupId: string; day: Day; memberCount: number; shareCount: number; awaitedIds: string[] };
+  nudges: { groupId: string; day: Day; fromUserId: string; toUserId: string; sentAt: Date };
+
+  // Views
+  members: Tables['memberships'];
+  reflections: Tables['messages'];
+}

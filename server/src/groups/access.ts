@@ -1,0 +1,43 @@
+import type { Member } from '../../../contract/entities.ts';
+import { asUser, loadUser } from '../accounts/users.ts';
+import type { Context } from '../context.ts';
+import { Refusal } from '../http/refusal.ts';
+import { lockGroups } from '../streaks/group.ts';
+
+type Role = Member['role'];
+
+export async function roleIn(ctx: Context, groupId: string, userId: string): Promise<Role | undefined> {
+  const member = await ctx.db
+    .selectFrom('members')
+    .select('role')
+    .where('groupId', '=', groupId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return member?.role;
+}
+
+/** For a caller whom a query did not find in the group, perhaps because the account is gone. */
+export async function refuseOutsider(ctx: Context, userId: string): Promise<never> {
+  await loadUser(ctx, userId);
+  throw new Refusal('not_member');
+}
+
+/** A transaction that holds the group, for a caller who has at least the role `needed` in it. */
+export function inGroup<Result>(
+  ctx: Context,
+  { groupId, userId, needed }: { groupId: string; userId: string; needed: Role },
+  work: (tx: Context) => Promise<Result>,
+): Promise<Result> {
+  return asUser(ctx, userId, async tx => {
+    await lockGroups(tx, [groupId]);
+    const role = await roleIn(tx, groupId, userId);
+    if (!role) throw new Refusal('not_member');
+    if (needed === 'leader' && role !== 'leader') throw new Refusal('leader_only');
+    return work(tx);
+  });
+}
+
+export async function requireTarget(ctx: Context, groupId: string, targetId: string): Promise<void> {
+  if (!(await roleIn(ctx, groupId, targetId)))
+    throw new Refusal('not_found', 'They are no longer in this group.');
+}

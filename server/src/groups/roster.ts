@@ -1,0 +1,65 @@
+// Changes to who is in a group. The caller holds the group's lock.
+import { sql } from 'kysely';
+import type { Member } from '../../../contract/entities.ts';
+import type { Context } from '../context.ts';
+import { followGroupHours } from '../push/reminders.ts';
+import { recount } from '../streaks/group.ts';
+
+export function listMembers(ctx: Context, groupId: string): Promise<Pick<Member, 'userId' | 'role'>[]> {
+  return ctx.db
+    .selectFrom('members')
+    .select(['userId', 'role'])
+    .where('groupId', '=', groupId)
+    .orderBy('seq')
+    .execute();
+}
+
+const membership = (tx: Context, groupId: string, userId: string) =>
+  tx.db.updateTable('memberships').where('groupId', '=', groupId).where('userId', '=', userId);
+
+export async function promote(tx: Context, groupId: string, userId: string): Promise<void> {
+  await membership(tx, groupId, userId).set({ role: 'leader' }).execute();
+}
+
+export async function addMember(
+  tx: Context,
+  groupId: string,
+  userId: string,
+  role: Member['role'],
+): Promise<void> {
+  const joined = { role, status: 'active', joinedAt: tx.now() } as const;
+  await tx.db
+    .insertInto('memberships')
+    .values({ groupId, userId, ...joined })
+    .onConflict(conflict =>
+      conflict.columns(['groupId', 'userId']).doUpdateSet({ ...joined, seq: sql`default` }),
+    )
+    .execute();
+  await recount(tx, [groupId]);
+  await followGroupHours(tx, [userId]);
+}
+
+/** Ending every membership is what hides the group, so no query has to ask whether it is deleted. */
+export async function deleteGroup(tx: Context, groupId: string): Promise<void> {
+  const memberIds = (await listMembers(tx, groupId)).map(member => member.userId);
+  await tx.db.updateTable('members').set({ status: 'removed' }).where('groupId', '=', groupId).execute();
+  await tx.db.updateTable('groups').set({ deletedAt: tx.now() }).where('id', '=', groupId).execute();
+  await recount(tx, [groupId]);
+  await followGroupHours(tx, memberIds);
+}
+
+/** An emptied group is deleted. One left without a leader gets its longest-standing member. */
+export async function endMembership(
+  tx: Context,
+  groupId: string,
+  userId: string,
+  status: 'left' | 'removed',
+): Promise<void> {
+  await membership(tx, groupId, userId).set({ status }).execute();
+  await recount(tx, [groupId]);
+  await followGroupHours(tx, [userId]);
+  const remaining = await listMembers(tx, groupId);
+  if (!remaining.length) await deleteGroup(tx, groupId);
+  else if (!remaining.some(member => member.role === 'leader'))
+    await promote(tx, groupId, remaining[0].userId);
+}

@@ -1,0 +1,116 @@
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
+import type { ZodType } from 'zod';
+import { routes, signedInRoutes, type Route } from '../../../contract/routes.ts';
+import { codeHandlers } from '../accounts/codes.ts';
+import { deletionHandlers } from '../accounts/deletion.ts';
+import { passkeyHandlers } from '../accounts/passkeys.ts';
+import { profileHandlers } from '../accounts/profile.ts';
+import type { Context } from '../context.ts';
+import { groupHandlers } from '../groups/groups.ts';
+import { inviteHandlers } from '../groups/invites.ts';
+import { memberHandlers } from '../groups/members.ts';
+import { deviceHandlers } from '../push/devices.ts';
+import { nudgeHandlers } from '../push/nudges.ts';
+import { responseHandlers } from '../responses/responses.ts';
+import { todayHandlers } from '../study/today.ts';
+import { messageHandlers } from '../threads/messages.ts';
+import { threadHandlers } from '../threads/threads.ts';
+import type { Handlers } from './handlers.ts';
+import { Refusal } from './refusal.ts';
+import { tokenChecker } from './tokens.ts';
+
+const handlers: Handlers = {
+  'GET /health': async ctx => {
+    await sql`select 1`.execute(ctx.db);
+    return { ok: true };
+  },
+  ...codeHandlers,
+  ...passkeyHandlers,
+  ...profileHandlers,
+  ...deletionHandlers,
+  ...deviceHandlers,
+  ...todayHandlers,
+  ...responseHandlers,
+  ...groupHandlers,
+  ...inviteHandlers,
+  ...memberHandlers,
+  ...nudgeHandlers,
+  ...threadHandlers,
+  ...messageHandlers,
+};
+
+function readInput(schema: ZodType, { body = {}, query, params }: FastifyRequest): unknown {
+  if (typeof body !== 'object' || !body || Array.isArray(body)) {
+    throw new Refusal('invalid', 'body: must be a JSON object');
+  }
+  const parsed = schema.safeParse({ ...(query as object), ...body, ...(params as object) });
+  if (parsed.success) return parsed.data;
+  const [{ path, message }] = parsed.error.issues;
+  throw new Refusal('invalid', `${path.join('.')}: ${message}`);
+}
+
+function refuse(reply: FastifyReply, { status, code, message, retryAfterSeconds }: Refusal): FastifyReply {
+  if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+  return reply.status(status).send({ code, message });
+}
+
+export interface AppOptions {
+  /** The addresses or ranges of the proxies whose X-Forwarded-For is believed. */
+  trustedProxies: string[];
+  afterWrite: () => void;
+}
+
+export function buildApp(ctx: Context, { trustedProxies, afterWrite }: AppOptions): FastifyInstance {
+  const app = Fastify({
+    bodyLimit: 64 * 1024,
+    requestTimeout: 30_000,
+    trustProxy: trustedProxies.length > 0 && trustedProxies,
+    routerOptions: { maxParamLength: 4096 },
+    frameworkErrors: (_error, _request, reply) => refuse(reply, new Refusal('invalid', 'path: is malformed')),
+  });
+  const checkToken = tokenChecker(ctx);
+  app.decorateRequest('userId', '');
+
+  // Many clients announce JSON on a call that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null),
+  );
+
+  app.setNotFoundHandler((_request, reply) =>
+    refuse(reply, new Refusal('not_found', 'There is no such call.')),
+  );
+  app.setErrorHandler<Error & { statusCode?: number; code?: string }>((error, request, reply) => {
+    if (error instanceof Refusal) return refuse(reply, error);
+    if (error.statusCode === 413) return refuse(reply, new Refusal('too_large'));
+    if (error.statusCode && error.statusCode < 500) {
+      return refuse(reply, new Refusal('invalid', 'body: must be JSON, sent as application/json'));
+    }
+    ctx.report(error, `${request.method} ${request.routeOptions.url}`);
+    return refuse(reply, new Refusal('unavailable'));
+  });
+
+  for (const route of Object.keys(routes) as Route[]) {
+    const [method, url] = route.split(' ');
+    app.route({
+      method,
+      url,
+      onRequest: async request => {
+        if (route in signedInRoutes)
+          request.setDecorator('userId', await checkToken(request.headers.authorization));
+      },
+      handler: async (request, reply) => {
+        const input = readInput(routes[route].input, request) as never;
+        const answer = await handlers[route](ctx, input, {
+          userId: request.getDecorator('userId'),
+          ip: request.ip,
+        });
+        if (method !== 'GET') afterWrite();
+        reply.header('cache-control', 'no-store').type('application/json; charset=utf-8');
+        return answer ?? {};
+      },
+    });
+  }
+  return app;
+}

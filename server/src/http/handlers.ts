@@ -1,0 +1,15 @@
+import type { Answer, CleanInput, Route } from '../../../contract/routes.ts';
+import type { Context } from '../context.ts';
+
+export interface Caller {
+  /** Empty on the routes that need no token. */
+  userId: string;
+  ip: string;
+}
+
+/** An answer that is already JSON, sent as it is. */
+export type Json = string;
+
+export type Handlers = {
+  [R in Route]: (ctx: Context, input: CleanInput<R>, caller: Caller) => Promise<Answer<R> | Json>;
+};

@@ -1,0 +1,58 @@
+import ipaddr from 'ipaddr.js';
+import { sql } from 'kysely';
+import { HOUR_MS } from '../../../contract/days.ts';
+import type { Context } from '../context.ts';
+import { digest } from '../database/sql.ts';
+import { Refusal } from './refusal.ts';
+
+/** Counted in the database, so they hold across processes. */
+export const limits = {
+  codesPerAddress: { max: 10, hours: 1 },
+  signInsPerNetwork: { max: 1000, hours: 1 },
+  wrongCodesPerAddress: { max: 20, hours: 24 },
+  wrongCodesPerNetwork: { max: 300, hours: 24 },
+  wrongInvitesPerUser: { max: 20, hours: 1 },
+  wrongInvitesPerNetwork: { max: 300, hours: 24 },
+  groupsPerUser: { max: 200, hours: 24 },
+  passkeysPerUser: { max: 100, hours: 24 },
+};
+
+type Limit = keyof typeof limits;
+type Subjects = Partial<Record<Limit, string>>;
+
+/** An IPv6 customer holds a whole /64. */
+export function networkOf(ip: string): string {
+  if (!ipaddr.isValid(ip)) return ip;
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
+}
+
+const keyOf = (limit: string, subject: string): string => digest(`${limit} ${subject}`);
+
+export async function spend(ctx: Context, subjects: Subjects): Promise<void> {
+  const now = ctx.now();
+  for (const [limit, subject] of Object.entries(subjects)) {
+    const { max, hours } = limits[limit as Limit];
+    const { rows } = await sql<{ spent: number; expiresAt: Date }>`
+      insert into rate_limits as old values (${keyOf(limit, subject)}, 1, ${new Date(+now + hours * HOUR_MS)})
+      on conflict (key) do update set
+        spent = case when old.expires_at <= ${now} then 1 else old.spent + 1 end,
+        expires_at = case when old.expires_at <= ${now} then excluded.expires_at else old.expires_at end
+      returning spent, expires_at`.execute(ctx.db);
+    if (rows[0].spent > max) {
+      const seconds = Math.ceil((+rows[0].expiresAt - +now) / 1000);
+      const wait = seconds > 5400 ? `${Math.ceil(seconds / 3600)} hours` : `${Math.ceil(seconds / 60)} min`;
+      throw new Refusal('slow_down', `Too many tries. Please try again in ${wait}.`, seconds);
+    }
+  }
+}
+
+/** Guesses are paid for first and refunded when right, so that parallel guesses cannot slip past. */
+export async function refund(ctx: Context, subjects: Subjects): Promise<void> {
+  for (const [limit, subject] of Object.entries(subjects)) {
+    await ctx.db
+      .updateTable('rateLimits')
+      .set({ spent: sql`greatest(spent - 1, 0)` })
+      .where('key', '=', keyOf(limit, subject))
+      .execute();
+  }
+}

@@ -1,0 +1,60 @@
+import { utcDay } from '../../../contract/days.ts';
+import type { Context } from '../context.ts';
+import { sweepReminders } from '../push/reminders.ts';
+import { sweepMidnights } from '../streaks/group.ts';
+import { publishItems } from '../study/items.ts';
+
+const EVERY_MS = 5000;
+
+export interface Sweeps {
+  /** Resolves once everything that is due now has been swept. */
+  run: () => Promise<void>;
+  stop: () => Promise<void>;
+}
+
+async function dropExpired(ctx: Context): Promise<void> {
+  for (const table of ['signInCodes', 'passkeyChallenges', 'rateLimits'] as const) {
+    await ctx.db.deleteFrom(table).where('expiresAt', '<=', ctx.now()).execute();
+  }
+}
+
+/** Timed work takes whatever is due, so it is safe to repeat, to run on many processes, and to miss. */
+export async function startSweeps(ctx: Context): Promise<Sweeps> {
+  let publishedOn = '';
+  let stopped = false;
+
+  async function publishDaily(): Promise<void> {
+    const today = utcDay(ctx.now());
+    if (publishedOn !== today) await publishItems(ctx);
+    publishedOn = today;
+  }
+
+  async function sweep(): Promise<void> {
+    // The steps take turns, a batch each, so that a busy midnight does not hold up reminders.
+    const pending = new Set<(ctx: Context) => Promise<boolean | void>>([
+      publishDaily,
+      sweepMidnights,
+      sweepReminders,
+      dropExpired,
+    ]);
+    while (pending.size && !stopped) {
+      for (const step of pending) {
+        const more = await step(ctx).catch(error => ctx.report(error, 'sweep'));
+        if (!more) pending.delete(step);
+      }
+    }
+  }
+
+  await publishDaily();
+  let latest = sweep();
+  const run = (): Promise<void> => (latest = latest.then(sweep));
+  const timer = setTimeout(() => run().then(() => stopped || timer.refresh()), EVERY_MS);
+  return {
+    run,
+    stop() {
+      stopped = true;
+      clearTimeout(timer);
+      return latest;
+    },
+  };
+}

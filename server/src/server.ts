@@ -1,0 +1,45 @@
+import type { AddressInfo } from 'node:net';
+import type { Context } from './context.ts';
+import { migrate } from './database/migrate.ts';
+import { buildApp } from './http/app.ts';
+import { startSweeps } from './jobs/sweeps.ts';
+import { createQueues, startWorkers } from './jobs/workers.ts';
+
+export interface ListenOptions {
+  host: string;
+  port: number;
+  trustedProxies: string[];
+}
+
+export interface Server {
+  port: number;
+  /** Resolves once the timed work and the jobs that are due have run. */
+  catchUp: () => Promise<void>;
+  /** Finishes the requests and jobs in hand, then lets go of the database. */
+  stop: () => Promise<void>;
+}
+
+export async function startServer(
+  ctx: Context,
+  { host, port, trustedProxies }: ListenOptions,
+): Promise<Server> {
+  await createQueues(ctx);
+  await migrate(ctx.db);
+  const wakeMirror = await startWorkers(ctx);
+  const sweeps = await startSweeps(ctx);
+  const app = buildApp(ctx, { trustedProxies, afterWrite: wakeMirror });
+  await app.listen({ host, port });
+
+  return {
+    port: (app.server.address() as AddressInfo).port,
+    async catchUp() {
+      await sweeps.run();
+      await ctx.jobs.drain();
+    },
+    async stop() {
+      await Promise.all([app.close(), sweeps.stop()]);
+      await ctx.jobs.stop({ timeout: 10_000 });
+      await Promise.all([ctx.db.destroy(), ctx.firestore?.terminate()]);
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import type { PasskeySettings } from './context.ts';
+
+const required = z.string({ error: 'is missing' });
+const matching = (pattern: RegExp, expected: string) => required.regex(pattern, `must be ${expected}`);
+const commaList = required.transform(list => list.split(',').map(entry => entry.trim()));
+const fingerprint = z
+  .string()
+  .toUpperCase()
+  .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be SHA-256 fingerprints, AB:CD:…');
+const proxy = z.union(
+  [z.enum(['none', 'loopback', 'uniquelocal']), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  {
+    error: 'must be none, loopback, uniquelocal, or addresses and ranges',
+  },
+);
+
+const schema = z.object({
+  DATABASE_URL: matching(
+    /^postgres(ql)?:\/\//,
+    'a postgres:// address; an embedded database is not safe in production',
+  ),
+  FIREBASE_KEY_FILE: required,
+  SMTP_URL: matching(/^smtps?:\/\//, 'an smtp:// or smtps:// address'),
+  MAIL_FROM: matching(/@/, 'an e-mail address'),
+  PASSKEY_DOMAIN: matching(/^[a-z\d.-]+$/, 'a bare domain, such as study.example.org'),
+  IOS_APP_ID: matching(/^[A-Z\d]{10}\.[\w.-]+$/, 'the team id, a dot and the bundle id'),
+  ANDROID_PACKAGE: required,
+  ANDROID_CERT_SHA256: commaList.pipe(z.array(fingerprint)),
+  // No default is safe: trusting too much lets callers forge their address, too little merges them all.
+  TRUSTED_PROXIES: commaList
+    .pipe(z.array(proxy))
+    .transform(proxies => proxies.filter(entry => entry !== 'none')),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(4000),
+  BUGSNAG_API_KEY: matching(/^[\da-f]{32}$/i, '32 hexadecimal digits').optional(),
+  BUGSNAG_ENDPOINT: z.url('must be a URL').optional(),
+});
+
+export type Settings = z.output<typeof schema>;
+
+/** Throws one error that names everything that is wrong. */
+export function readSettings(env: NodeJS.ProcessEnv): Settings {
+  const given = Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
+  const parsed = schema.safeParse(Object.fromEntries(given));
+  const problems = [
+    // With one of these, the Firebase SDK accepts unsigned tokens or writes to the wrong place.
+    ...given.filter(([name]) => /^FIRE.*EMULATOR/.test(name)).map(([name]) => `${name} must not be set`),
+    ...(parsed.error?.issues.map(({ path, message }) => `${String(path[0])} ${message}`) ?? []),
+  ];
+  if (!parsed.success || problems.length) throw new Error(problems.join('\n'));
+  return parsed.data;
+}
+
+export function passkeySettings(
+  settings: Pick<Settings, 'PASSKEY_DOMAIN' | 'IOS_APP_ID' | 'ANDROID_PACKAGE' | 'ANDROID_CERT_SHA256'>,
+): PasskeySettings {
+  const androidOrigin = (sha256: string): string =>
+    `android:apk-key-hash:${Buffer.from(sha256.replaceAll(':', ''), 'hex').toString('base64url')}`;
+  return {
+    domain: settings.PASSKEY_DOMAIN,
+    origins: [`https://${settings.PASSKEY_DOMAIN}`, ...settings.ANDROID_CERT_SHA256.map(androidOrigin)],
+    iosAppId: settings.IOS_APP_ID,
+    androidPackage: settings.ANDROID_PACKAGE,
+    androidFingerprints: settings.ANDROID_CERT_SHA256,
+  };
+}
