@@ -1,0 +1,2 @@
+/** Firebase treats a `demo-` project as local only. */
+export const DEMO_PROJECT = 'demo-scripture-study';
