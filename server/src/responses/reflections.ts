@@ -37,7 +37,8 @@ export async function shareWith(tx: Context, response: Saved, wantedIds: string[
       .values({ groupId, day, authorId: userId, responseId: id, text, createdAt: tx.now() })
       .execute();
   }
-  await creditLateShare(tx, userId, day, addedIds);
+  // Also in a group that they have left since that midnight, although no words go there.
+  await creditLateShare(tx, userId, day, wantedIds);
   await recount(tx, ownIds);
 }
 

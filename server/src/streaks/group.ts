@@ -80,11 +80,10 @@ export async function lockGroups(tx: Context, groupIds: string[]): Promise<void>
     .selectFrom('groups')
     .selectAll()
     .where(among('id', groupIds))
-    .where('deletedAt', 'is', null)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  const ended = groups.filter(group => group.nextMidnight <= tx.now());
+  const ended = groups.filter(group => !group.deletedAt && group.nextMidnight <= tx.now());
   await closeDays(tx, ended);
 }
 
