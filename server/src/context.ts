@@ -29,8 +29,23 @@ export interface Context {
   report: (error: unknown, during: string) => void;
 }
 
-/** Runs `work` in one transaction, with the clock held still so that it sees a single date. */
-export function transaction<Result>(ctx: Context, work: (tx: Context) => Promise<Result>): Promise<Result> {
+const DEADLOCK = '40P01';
+const MAX_TRIES = 3;
+
+/**
+ * Runs `work` in one transaction, with the clock held still so that it sees a single date.
+ * It runs again after a deadlock, which unique keys can cause whatever the order of our own locks.
+ */
+export async function transaction<Result>(
+  ctx: Context,
+  work: (tx: Context) => Promise<Result>,
+): Promise<Result> {
   const now = ctx.now();
-  return ctx.db.transaction().execute(db => work({ ...ctx, db, now: () => now }));
+  for (let tries = 1; ; tries++) {
+    try {
+      return await ctx.db.transaction().execute(db => work({ ...ctx, db, now: () => now }));
+    } catch (error) {
+      if ((error as { code?: string }).code !== DEADLOCK || tries === MAX_TRIES) throw error;
+    }
+  }
 }
