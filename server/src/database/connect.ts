@@ -44,7 +44,14 @@ export function connectPostgres(connectionString: string, report: Context['repor
   const types = new pg.TypeOverrides();
   for (const [type, parse] of Object.entries(typeParsers)) types.setTypeParser(Number(type), parse);
 
-  const pool = new pg.Pool({ ...connection, types, max: 10, keepAlive: true });
+  const pool = new pg.Pool({
+    ...connection,
+    types,
+    max: 10,
+    keepAlive: true,
+    // A process that freezes or loses its network must not keep its locks.
+    idle_in_transaction_session_timeout: 15_000,
+  });
   pool.on('connect', client => {
     prepareStatements(client);
     // Without listeners, a database restart would end the process.

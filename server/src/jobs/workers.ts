@@ -1,7 +1,8 @@
 import type { Job, JobResultStatus, QueueOptions } from 'pg-boss';
 import { forgetFirebaseUser } from '../accounts/deletion.ts';
 import type { Context } from '../context.ts';
-import { copyToMirror, type MirrorJob } from '../mirror/mirror.ts';
+import type { MirrorJob } from '../mirror/documents.ts';
+import { copyToMirror } from '../mirror/mirror.ts';
 import { deliver } from '../push/deliver.ts';
 
 const DAY_SECONDS = 86_400;

@@ -1,57 +1,31 @@
 import type { DocumentSnapshot, Firestore, WriteBatch } from 'firebase-admin/firestore';
 import { sql } from 'kysely';
-import type { Day } from '../../../contract/days.ts';
-import type { DayStatus } from '../../../contract/entities.ts';
 import { mirrorPaths } from '../../../contract/mirror.ts';
-import type { Context } from '../context.ts';
-import { among } from '../database/sql.ts';
-import { pendingStreak } from '../streaks/streak.ts';
-import { readMessages } from '../threads/rows.ts';
-
-/** Queued by the database's triggers. A job says what to look at, never what to write. */
-export interface MirrorJob {
-  groupId: string;
-  day?: Day;
-  messageId?: string;
-}
+import { transaction, type Context } from '../context.ts';
+import { readContent, type GroupContent, type MirrorJob } from './documents.ts';
 
 const MAX_ROUNDS = 6;
+/** Keeps a commit far below Firestore's 10 MiB, also when it brings every group's 50 members. */
+const GROUPS_PER_COMMIT = 25;
+const DEADLINE_MS = 10_000;
 /** gRPC's NOT_FOUND, ALREADY_EXISTS, FAILED_PRECONDITION and ABORTED: another copy got there first. */
 const OVERTAKEN = [5, 6, 9, 10];
 
-interface DayRow {
-  groupId: string;
-  day: Day;
-  isOpen: boolean;
-  streak: number;
-  memberCount: number;
-  respondedCount: number;
-  responderIds: string[];
+const failure = (code: string): Error => Object.assign(new Error(code), { code });
+
+/** In an outage the SDK keeps trying for minutes, and all that while we would hold a database connection. */
+function inTime<Result>(call: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(failure('mirror/no-answer')), DEADLINE_MS);
+    call.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
 }
 
-async function readDocuments(ctx: Context, jobs: MirrorJob[]): Promise<Map<string, object>> {
-  const documents = new Map<string, object>();
-  const messageIds = jobs.flatMap(job => job.messageId ?? []);
-  for (const message of await readMessages(ctx, messageIds)) {
-    documents.set(`${mirrorPaths.messages(message.groupId, message.day)}/${message.id}`, message);
-  }
-
-  const dayJobs = jobs.filter(job => job.day);
-  if (!dayJobs.length) return documents;
-  const { rows } = await sql<DayRow>`
-    select job.group_id, job.day, job.day = g.open_day as is_open, g.streak, g.member_count, g.responded_count,
-      array(select author_id from reflections r where (r.group_id, r.day) = (g.id, job.day) order by seq)
-        as responder_ids
-    from unnest(${dayJobs.map(job => job.groupId)}::uuid[], ${dayJobs.map(job => job.day)}::date[]) job (group_id, day)
-    join groups g on g.id = job.group_id`.execute(ctx.db);
-  for (const row of rows) {
-    const status: DayStatus = {
-      responderIds: row.responderIds,
-      pendingStreak: row.isOpen ? pendingStreak(row) : null,
-    };
-    documents.set(mirrorPaths.day(row.groupId, row.day), status);
-  }
-  return documents;
+/** Processes queue for a group. If they raced, a slow one could be overtaken for ever. */
+async function waitForTurn(tx: Context, groupIds: string[]): Promise<void> {
+  await sql`set local statement_timeout = ${sql.lit(DEADLINE_MS)}`.execute(tx.db);
+  await sql`select pg_advisory_xact_lock(hashtextextended(id, 1))
+    from unnest(${groupIds.toSorted()}::text[]) id`.execute(tx.db);
 }
 
 /** Brings the membership documents up to date, and says whether anyone lost access. */
@@ -63,36 +37,31 @@ function writeMembers(batch: WriteBatch, group: DocumentSnapshot, memberIds: str
   for (const userId of memberIds)
     if (!mirroredIds.includes(userId)) batch.set(memberDocument(userId), { active: true });
 
-  // The batch fails if another has touched this group since before our rows were read. So a slow
-  // or retried copy can never put older words over newer ones.
+  // The batch fails if another has touched this group since before our rows were read. So a commit
+  // that outlives its turn can never put older words over newer ones.
   const state = { memberIds, copies: (group.get('copies') ?? 0) + 1 };
   if (group.exists) batch.update(group.ref, state, { lastUpdateTime: group.updateTime });
   else batch.create(group.ref, state);
   return goneIds.length > 0;
 }
 
-/** Says whether the jobs are done. A round that removes someone writes no words. */
-async function copyOnce(ctx: Context, firestore: Firestore, jobs: MirrorJob[]): Promise<boolean> {
-  const groupIds = [...new Set(jobs.map(job => job.groupId))];
-  const groups = await firestore.getAll(...groupIds.map(id => firestore.doc(mirrorPaths.group(id))));
-  const documents = await readDocuments(ctx, jobs);
-  // Read last, so that it shows every removal that came before those words.
-  const members = await ctx.db
-    .selectFrom('members')
-    .select(['groupId', sql<string[]>`array_agg(user_id)`.as('ids')])
-    .where(among('groupId', groupIds))
-    .groupBy('groupId')
-    .execute();
-  const memberIds = new Map(members.map(({ groupId, ids }) => [groupId, ids]));
-
+/** Says whether these groups are done. A commit that removes someone writes no words in that group. */
+async function commit(
+  firestore: Firestore,
+  groups: DocumentSnapshot[],
+  content: Record<string, GroupContent>,
+): Promise<boolean> {
   const batch = firestore.batch();
-  const removed = groups
-    .map(group => writeMembers(batch, group, memberIds.get(group.id) ?? []))
-    .includes(true);
-  if (!removed) for (const [path, data] of documents) batch.set(firestore.doc(path), data);
+  let done = true;
+  for (const group of groups) {
+    const { memberIds, documents } = content[group.id];
+    const removed = writeMembers(batch, group, memberIds);
+    if (removed) done = false;
+    else for (const [path, data] of documents) batch.set(firestore.doc(path), data);
+  }
   try {
-    await batch.commit();
-    return !removed;
+    await inTime(batch.commit());
+    return done;
   } catch (error) {
     if (OVERTAKEN.includes((error as { code: number }).code)) return false;
     throw error;
@@ -100,7 +69,20 @@ async function copyOnce(ctx: Context, firestore: Firestore, jobs: MirrorJob[]): 
 }
 
 export async function copyToMirror(ctx: Context, jobs: MirrorJob[]): Promise<void> {
-  if (!ctx.firestore) return;
-  for (let round = 0; round < MAX_ROUNDS; round++) if (await copyOnce(ctx, ctx.firestore, jobs)) return;
-  throw Object.assign(new Error('Other copies kept getting there first'), { code: 'mirror/overtaken' });
+  const { firestore } = ctx;
+  if (!firestore) return;
+  const groupIds = [...new Set(jobs.map(job => job.groupId))];
+  await transaction(ctx, async tx => {
+    await waitForTurn(tx, groupIds);
+    for (let round = 0; round < MAX_ROUNDS; round++) {
+      const groups = await inTime(
+        firestore.getAll(...groupIds.map(id => firestore.doc(mirrorPaths.group(id)))),
+      );
+      const content = await readContent(tx, jobs);
+      const parts = Map.groupBy(groups, (_group, index) => Math.floor(index / GROUPS_PER_COMMIT));
+      const done = await Promise.all([...parts.values()].map(part => commit(firestore, part, content)));
+      if (done.every(Boolean)) return;
+    }
+    throw failure('mirror/overtaken');
+  });
 }
