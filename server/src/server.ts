@@ -28,6 +28,12 @@ export async function startServer(
   const wakeMirror = await startWorkers(ctx);
   const sweeps = await startSweeps(ctx);
   const app = buildApp(ctx, { trustedProxies, afterWrite: wakeMirror });
+  let stopping = false;
+  // Kept alive, the connection of a request in hand would hold up the stop for over a minute.
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (stopping) reply.header('connection', 'close');
+    done();
+  });
   await app.listen({ host, port });
 
   return {
@@ -37,6 +43,7 @@ export async function startServer(
       await ctx.jobs.drain();
     },
     async stop() {
+      stopping = true;
       await Promise.all([app.close(), sweeps.stop()]);
       await ctx.jobs.stop({ timeout: 10_000 });
       await Promise.all([ctx.db.destroy(), ctx.firestore?.terminate()]);
