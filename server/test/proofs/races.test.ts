@@ -1,0 +1,187 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, afterEach, before, describe, test } from 'node:test';
+import { addDays, HOUR_MS, utcDay } from '../../../contract/days.ts';
+import { needs } from '../../../dev/programs.ts';
+import { groupOf, reply, respond } from '../support.ts';
+import { outcome, startCluster, times } from './cluster.ts';
+import { seeded } from './random.ts';
+
+const tally = outcomes =>
+  Object.fromEntries([...Map.groupBy(outcomes, code => code)].map(([code, all]) => [code, all.length]));
+
+describe('two servers racing on PostgreSQL', needs('postgres'), () => {
+  let cluster, servers;
+  let turn = 0;
+  const people = count => times(count, () => cluster.person(() => servers[turn++ % 2].api));
+  const today = () => utcDay(cluster.clock.from);
+  const sweep = () => Promise.all(servers.map(server => server.catchUp()));
+  const leave = (user, id) => user.call('DELETE /groups/:id/members/:userId', { id, userId: user.userId });
+  const promote = (leader, id, { userId }) =>
+    leader.call('PATCH /groups/:id/members/:userId', { id, userId, role: 'leader' });
+
+  before(async () => {
+    cluster = await startCluster();
+    servers = await times(2, cluster.serve);
+  });
+  afterEach(() => assert.deepEqual(cluster.reports.splice(0), []));
+  after(() => cluster.stop());
+
+  test('80 people joining at once leave 50 members', async () => {
+    const [leader, ...joiners] = await people(81);
+    const id = await groupOf(leader);
+    const { code } = await leader.call('GET /groups/:id/invite', { id });
+    const outcomes = await times(80, n => outcome(joiners[n].call('POST /groups/join', { code })));
+    assert.deepEqual(tally(outcomes), { ok: 49, group_full: 31 });
+    const { memberCount, members } = await leader.call('GET /groups/:id', { id });
+    assert.deepEqual([memberCount, members.length], [50, 50]);
+  });
+
+  test('simultaneous nudges leave one, and one push', async () => {
+    const [leader, member] = await people(2);
+    const id = await groupOf(leader, member);
+    await member.call('PUT /devices', { id: 'phone', pushToken: 'nudged', platform: 'ios' });
+    const nudge = () => leader.call('POST /groups/:id/nudges', { id, toUserId: member.userId });
+    assert.deepEqual(tally(await times(20, () => outcome(nudge()))), { ok: 1, already_nudged: 19 });
+    await sweep();
+    assert.equal(cluster.pushes.received.filter(push => push.token === 'nudged').length, 1);
+  });
+
+  test('simultaneous responses leave one, and so do repeats of one response or reply', async () => {
+    const [twoPhones, repeater] = await people(2);
+    const id = await groupOf(twoPhones, repeater);
+    const [day, responseId] = [today(), randomUUID()];
+    const different = await times(20, () => outcome(respond(twoPhones, [id], { day })));
+    assert.deepEqual(tally(different), { ok: 1, already_responded: 19 });
+    await times(20, () => respond(repeater, [id], { day, id: responseId }));
+    const amen = { id: randomUUID(), groupId: id, day, text: 'Amen' };
+    await times(20, () => repeater.call('POST /messages', amen));
+    const { messages } = await repeater.call('GET /groups/:id/days/:day/messages', { id, day });
+    assert.equal(messages.length, 3);
+  });
+
+  test('the last two leaders leaving, removing each other or deleting their accounts leave a leader', async () => {
+    const ways = [
+      (leader, _other, id) => leave(leader, id),
+      (leader, { userId }, id) => leader.call('DELETE /groups/:id/members/:userId', { id, userId }),
+      leader => leader.call('DELETE /me'),
+    ];
+    await times(27, async round => {
+      const [first, second, member] = await people(3);
+      const id = await groupOf(first, second, member);
+      await promote(first, id, second);
+      const going = [ways[round % 3](first, second, id), ways[Math.floor(round / 3) % 3](second, first, id)];
+      assert.ok((await Promise.all(going.map(outcome))).includes('ok'));
+      const { members } = await member.call('GET /groups/:id', { id });
+      assert.equal(members.filter(({ role }) => role === 'leader').length, 1);
+    });
+  });
+
+  test('replies racing an account deletion leave no words', async () => {
+    const [leader, ...members] = await people(21);
+    const id = await groupOf(leader, ...members);
+    for (const [round, member] of members.entries()) {
+      await respond(member, [id], { text: 'Erase me' });
+      await times(21, n =>
+        outcome(n === round ? member.call('DELETE /me') : reply(member, id, today(), 'Erase me')),
+      );
+    }
+    const left = await cluster.query`
+      select id from messages where text = 'Erase me' union select id from responses where text = 'Erase me'`;
+    assert.deepEqual(left, []);
+  });
+
+  test('two sweeps at once send no reminder twice and count no day twice', async () => {
+    const readers = await people(60);
+    await times(60, async n => {
+      await readers[n].call('PUT /devices', { id: 'phone', pushToken: `reader-${n}`, platform: 'android' });
+      await readers[n].call('PATCH /me', { reminderTime: '13:00' });
+    });
+    const ids = await times(60, n => groupOf(readers[n]));
+    for (let day = 1; day <= 3; day++) {
+      cluster.clock.from += HOUR_MS;
+      await sweep();
+      const tokens = cluster.pushes.received.splice(0).map(push => push.token);
+      const expected = readers.map((_reader, n) => `reader-${n}`);
+      assert.deepEqual(tokens.filter(token => token.startsWith('reader')).sort(), expected.sort());
+
+      await times(60, n => respond(readers[n], [ids[n]]));
+      cluster.clock.from += 23 * HOUR_MS;
+      const [groups] = await Promise.all([
+        times(60, n => readers[n].call('GET /groups/:id', { id: ids[n] })),
+        sweep(),
+      ]);
+      assert.deepEqual(tally(groups.map(group => group.streak)), { [day]: 60 });
+    }
+  });
+
+  test('mixed writes to overlapping groups never fail with a 5xx, and leave every count true', async t => {
+    const { pick, chance, below, weighted } = seeded('mixed');
+    const users = await people(12);
+    const ids = await times(4, n => groupOf(users[n], ...users.filter(user => user !== users[n])));
+    for (const [n, id] of ids.entries()) for (const user of users) await promote(users[n], id, user);
+    const someGroups = () => ids.filter(() => chance(0.7)).sort(() => below(3) - 1);
+    const written = () => new Date(cluster.clock.from - pick([0, 24]) * HOUR_MS).toISOString();
+
+    const writes = {
+      async respond(user) {
+        const writtenAt = written();
+        const { id } = await respond(user, someGroups(), { day: writtenAt.slice(0, 10), writtenAt });
+        await user.call('PATCH /responses/:id', {
+          id,
+          text: 'Edited',
+          sharedGroupIds: someGroups(),
+          writtenAt,
+        });
+        if (chance(0.7)) await user.call('DELETE /responses/:id', { id, writtenAt });
+      },
+      async reply(user, id) {
+        await user.call('DELETE /messages/:id', await reply(user, id, addDays(today(), -below(2))));
+      },
+      async join(user, id) {
+        const leader = pick(users);
+        await user.call('POST /groups/join', await leader.call('GET /groups/:id/invite', { id }));
+        await promote(leader, id, user);
+      },
+      leave,
+      remove: (user, id) =>
+        user.call('DELETE /groups/:id/members/:userId', { id, userId: pick(users).userId }),
+      nudge: (user, id) => user.call('POST /groups/:id/nudges', { id, toUserId: pick(users).userId }),
+      hour: (user, id) => user.call('PATCH /groups/:id', { id, reminderHour: below(24) }),
+      rename: user => user.call('PATCH /me', { displayName: 'member' }),
+      async replace(user) {
+        await user.call('DELETE /me');
+        [users[users.indexOf(user)]] = await people(1);
+      },
+      async time() {
+        cluster.clock.from += 6 * HOUR_MS;
+        await sweep();
+      },
+    };
+    const weights = { respond: 16, reply: 8, join: 24, leave: 2, remove: 2, nudge: 4, hour: 8, rename: 2 };
+    const outcomes = [];
+    await times(24, async () => {
+      for (let n = 0; n < 80; n++) {
+        const write = writes[weighted({ ...weights, replace: 1, time: 1 })];
+        outcomes.push(await outcome(write(pick(users), pick(ids))));
+      }
+    });
+    t.diagnostic(JSON.stringify(tally(outcomes)));
+    assert.ok(!outcomes.includes('unavailable') && !outcomes.includes('no answer'));
+    const miscounted = await cluster.query`select id from groups g where (member_count, responded_count) <> (
+      select count(*), count(r.id) from members m
+      left join reflections r on (r.group_id, r.day, r.author_id) = (g.id, g.open_day, m.user_id)
+      where m.group_id = g.id)`;
+    assert.deepEqual(miscounted, []);
+    // A deadlock is retried, so only PostgreSQL can say that the order of our locks is right.
+    assert.deepEqual(await cluster.query`select from pg_stat_database where deadlocks > 0`, []);
+  });
+
+  test('two accounts trading push tokens can deadlock, and both still succeed', async () => {
+    const pair = await people(2);
+    for (let round = 0; round < 5; round++) {
+      const device = n => ({ id: 'phone', pushToken: `traded-${(round + n) % 2}`, platform: 'ios' });
+      await times(2, n => pair[n].call('PUT /devices', device(n)));
+    }
+  });
+});
