@@ -1,0 +1,163 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { addDays } from '../../contract/days.ts';
+import { advance, groupOf, nextNoon, people, person, refused, respond, testStack } from './support.ts';
+
+const stack = await testStack();
+const closed = call => refused(call, 409, 'day_closed');
+
+async function textsIn(id, day, reader) {
+  const { messages } = await reader.call('GET /groups/:id/days/:day/messages', { id, day });
+  return messages.map(({ text, deleted }) => (deleted ? `deleted${text}` : text));
+}
+
+test('a shared response opens the thread of each chosen group that is the author’s', async () => {
+  const [author, stranger] = await people(stack, 'author', 'stranger');
+  const [first, second, foreign] = [await groupOf(author), await groupOf(author), await groupOf(stranger)];
+  const chosen = [first, first.toUpperCase(), second, foreign, randomUUID()];
+  const { day, sharedGroupIds } = await respond(author, chosen, { text: ' Shared\r\n' });
+  assert.deepEqual(sharedGroupIds, [first, second]);
+  for (const id of sharedGroupIds) assert.deepEqual(await textsIn(id, day, author), ['Shared']);
+  assert.equal((await stranger.call('GET /groups/:id', { id: foreign })).respondedCount, 0);
+});
+
+test('a private response leaves no trace in a group', async () => {
+  const [leader, member] = await people(stack, 'leader', 'member');
+  const id = await groupOf(leader, member);
+  const before = await leader.call('GET /groups/:id', { id });
+  await respond(member);
+  assert.deepEqual(await leader.call('GET /groups/:id', { id }), before);
+});
+
+test('case 13: 1,999 letters and an emoji are saved, and one more character is refused', async () => {
+  const author = await person(stack, 'author');
+  const text = `${'a'.repeat(1999)}🙏`;
+  await refused(respond(author, [], { text: `${text}!` }), 400, 'invalid', /^text: .*2001/);
+  assert.equal((await respond(author, [], { text })).text, text);
+});
+
+test('a second response for a day never overwrites the first', async () => {
+  const author = await person(stack, 'author');
+  const first = await respond(author);
+  await refused(respond(author, [], { text: 'From another phone' }), 409, 'already_responded');
+  assert.deepEqual((await author.call('GET /today')).response, first);
+});
+
+test('refusals come in order: day closed, no item, already responded', async () => {
+  const author = await person(stack, 'author');
+  const day = await nextNoon(stack);
+  await respond(author);
+  await stack.withhold(day);
+  await refused(respond(author), 409, 'no_item');
+  await nextNoon(stack);
+  await closed(respond(author, [], { day }));
+});
+
+test('a repeated POST or DELETE changes nothing, and revives nothing', async () => {
+  const author = await person(stack, 'author');
+  const groupId = await groupOf(author);
+  const saved = await respond(author, [groupId]);
+  const { id, day } = saved;
+  const repeat = () => respond(author, [groupId], { id, day, text: 'Other words' });
+  assert.deepEqual(await repeat(), saved);
+  await author.call('DELETE /responses/:id', { id });
+  await nextNoon(stack);
+  await author.call('DELETE /responses/:id', { id });
+  assert.partialDeepStrictEqual(await repeat(), { deleted: true, text: '' });
+  await refused(author.call('PATCH /responses/:id', { id, text: 'Back' }), 404, 'not_found');
+  assert.deepEqual(await textsIn(groupId, day, author), ['deleted']);
+});
+
+test('after deleting a response, the author can write another that day', async () => {
+  const author = await person(stack, 'author');
+  await author.call('DELETE /responses/:id', await respond(author).then(({ id }) => ({ id })));
+  assert.equal((await author.call('GET /today')).response, null);
+  assert.equal((await respond(author, [], { text: 'Second thoughts' })).text, 'Second thoughts');
+});
+
+test('a write is judged as of when it was made, in the author’s zone', async () => {
+  const author = await person(stack, 'author', { timeZone: 'America/Chicago' });
+  const day = await nextNoon(stack);
+  await nextNoon(stack);
+  const inTime = `${day}T23:59:59.999-05:00`;
+  const tooLate = [undefined, `${addDays(day, 1)}T00:00:00-05:00`];
+  for (const writtenAt of tooLate) await closed(respond(author, [], { day, writtenAt }));
+  const { id } = await respond(author, [], { day, writtenAt: inTime });
+  for (const writtenAt of tooLate) {
+    await closed(author.call('PATCH /responses/:id', { id, text: 'Edited', writtenAt }));
+    await closed(author.call('DELETE /responses/:id', { id, writtenAt }));
+  }
+  const edited = await author.call('PATCH /responses/:id', { id, text: 'Edited', writtenAt: inTime });
+  assert.partialDeepStrictEqual(edited, { text: 'Edited', editedAt: stack.ctx.now().toISOString() });
+  await author.call('DELETE /responses/:id', { id, writtenAt: inTime });
+});
+
+test('a phone whose clock is ahead can answer today, and not tomorrow', async () => {
+  const author = await person(stack, 'author');
+  const day = await nextNoon(stack);
+  const writtenAt = `${addDays(day, 1)}T12:00:00Z`;
+  await closed(respond(author, [], { day: addDays(day, 1), writtenAt }));
+  assert.equal((await respond(author, [], { day, writtenAt })).day, day);
+});
+
+test('a write may take 168 hours to arrive, and no longer', async () => {
+  const [inTime, tooLate] = await people(stack, 'author', 'author');
+  const day = await nextNoon(stack);
+  const queued = { day, writtenAt: stack.ctx.now().toISOString() };
+  await nextNoon(stack, 7);
+  await respond(inTime, [], queued);
+  await advance(stack, 1);
+  await closed(respond(tooLate, [], queued));
+});
+
+test('an edit changes, adds and removes reflections', async () => {
+  const author = await person(stack, 'author');
+  const groupIds = [await groupOf(author), await groupOf(author), await groupOf(author)];
+  const [dropped, kept, added] = groupIds;
+  const { id, day } = await respond(author, [dropped, kept]);
+  await author.call('PATCH /responses/:id', { id, text: 'Edited' });
+  const edited = await author.call('PATCH /responses/:id', { id, sharedGroupIds: [kept, added] });
+  assert.deepEqual(edited.sharedGroupIds, [kept, added]);
+  await nextNoon(stack);
+  const threads = await Promise.all(groupIds.map(groupId => textsIn(groupId, day, author)));
+  assert.deepEqual(threads, [['deleted'], ['Edited'], ['Edited']]);
+});
+
+test('an edit does not reach a group that the author has left, and a deletion does', async () => {
+  const [leader, author] = await people(stack, 'leader', 'author');
+  const groupId = await groupOf(leader, author);
+  await respond(leader, [groupId], { text: 'Stays' });
+  const { id, day } = await respond(author, [groupId], { text: 'Original' });
+  await author.call('DELETE /groups/:id/members/:userId', { id: groupId, userId: author.userId });
+  await author.call('PATCH /responses/:id', { id, text: 'Edited' });
+  assert.deepEqual(await textsIn(groupId, day, leader), ['Stays', 'Original']);
+  await author.call('DELETE /responses/:id', { id });
+  assert.deepEqual(await textsIn(groupId, day, leader), ['Stays', 'deleted']);
+});
+
+test('a response that is someone else’s or unknown is not found', async () => {
+  const [author, other] = await people(stack, 'author', 'other');
+  const theirs = await respond(author);
+  await refused(respond(other, [], { id: theirs.id }), 404, 'not_found');
+  for (const id of [theirs.id, randomUUID()]) {
+    await refused(other.call('PATCH /responses/:id', { id, text: 'Mine' }), 404, 'not_found');
+    await refused(other.call('DELETE /responses/:id', { id }), 404, 'not_found');
+  }
+});
+
+test('history holds one month of one’s own responses with their items, and outlives a group', async () => {
+  const [author, other] = await people(stack, 'author', 'other');
+  const id = await groupOf(author);
+  for (const day of ['2030-11-30', '2030-12-01', '2030-12-31', '2031-01-01']) {
+    await stack.setClock(`${day}T12:00:00Z`);
+    await Promise.all([respond(author, [id]), respond(other)]);
+  }
+  await author.call('DELETE /groups/:id', { id });
+  const { responses, items } = await author.call('GET /responses', { month: '2030-12' });
+  assert.deepEqual(
+    responses.map(({ day, text, studyItemId }) => [day, text, studyItemId]),
+    ['2030-12-01', '2030-12-31'].map((day, index) => [day, 'A reflection', items[index].id]),
+  );
+  await refused(author.call('GET /responses', { month: '2030-13' }), 400, 'invalid', /^month/);
+});

@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { addDays } from '../../contract/days.ts';
+import { groupOf, nextNoon, people, refused, reply, respond, testStack } from './support.ts';
+
+const stack = await testStack();
+const LOCKED = { locked: true, canReply: false, messages: [], authors: {} };
+
+/** A group in which the author has shared today, and the other member has not. */
+async function conversation() {
+  const [author, other] = await people(stack, 'author', 'other');
+  const id = await groupOf(author, other);
+  const { day } = await respond(author, [id]);
+  const read = (reader = author) => reader.call('GET /groups/:id/days/:day/messages', { id, day });
+  const texts = async reader => (await read(reader)).messages.map(message => message.text);
+  const [reflection] = (await read()).messages;
+  return { id, day, author, other, read, texts, reflection };
+}
+
+test('a thread is locked until the member shares in it, and runs in order of arrival', async () => {
+  const { id, day, author, other, read, texts } = await conversation();
+  await reply(author, id, day, 'First reply');
+  const response = await respond(other, [], { text: 'Mine' });
+  assert.deepEqual(await read(other), LOCKED);
+  await refused(reply(other, id, day), 409, 'locked', 'Add your reflection to join');
+  await other.call('PATCH /responses/:id', { id: response.id, sharedGroupIds: [id] });
+  await reply(other, id, day, 'Second reply');
+  assert.partialDeepStrictEqual(await read(other), { locked: false, canReply: true });
+  assert.deepEqual(await texts(other), ['A reflection', 'First reply', 'Mine', 'Second reply']);
+});
+
+test('once their own day is over, a member who did not share can read but not reply', async () => {
+  const { id, day, author, other, read, reflection } = await conversation();
+  await other.call('PATCH /me', { timeZone: 'America/Chicago' });
+  await stack.setClock(`${addDays(day, 1)}T04:59:59Z`);
+  assert.deepEqual(await read(other), LOCKED);
+  await stack.setClock(`${addDays(day, 1)}T05:00:00Z`);
+  assert.partialDeepStrictEqual(await read(other), {
+    locked: false,
+    canReply: false,
+    messages: [reflection],
+  });
+  await refused(reply(other, id, day), 409, 'locked');
+  assert.equal((await reply(author, id, day)).day, day);
+});
+
+test('case 4: a retried "Amen" is one message, and "Amen" typed twice is two', async () => {
+  const { id, day, author, texts } = await conversation();
+  const amen = { id: randomUUID(), groupId: id, day, text: 'Amen' };
+  assert.deepEqual(await author.call('POST /messages', amen), await author.call('POST /messages', amen));
+  assert.deepEqual(await texts(), ['A reflection', 'Amen']);
+  await reply(author, id, day, 'Amen');
+  assert.deepEqual(await texts(), ['A reflection', 'Amen', 'Amen']);
+});
+
+test('a reply can be edited and deleted on a later day, and nothing brings it back', async () => {
+  const { id: groupId, day, author, read } = await conversation();
+  const { id } = await reply(author, groupId, day);
+  await nextNoon(stack, 10);
+  const edited = await author.call('PATCH /messages/:id', { id, text: 'Amen!' });
+  assert.partialDeepStrictEqual(edited, { text: 'Amen!', editedAt: stack.ctx.now().toISOString() });
+  await author.call('DELETE /messages/:id', { id });
+  const deleted = await read();
+  assert.partialDeepStrictEqual(deleted.messages[1], { id, deleted: true, text: '' });
+  await author.call('DELETE /messages/:id', { id });
+  await author.call('POST /messages', { id, groupId, day, text: 'Amen' });
+  await refused(author.call('PATCH /messages/:id', { id, text: 'Back' }), 404, 'not_found');
+  assert.deepEqual(await read(), deleted);
+});
+
+test('a reply holds 1,000 characters, sent or edited', async () => {
+  const { id: groupId, day, author } = await conversation();
+  const { id, text } = await reply(author, groupId, day, '🙏'.repeat(1000));
+  await refused(reply(author, groupId, day, `${text}!`), 400, 'invalid', /^text/);
+  await refused(author.call('PATCH /messages/:id', { id, text: `${text}!` }), 400, 'invalid', /^text/);
+});
+
+test('editing a reflection edits the response, under its limit and deadline', async () => {
+  const { author, reflection } = await conversation();
+  const edit = changes => author.call('PATCH /messages/:id', { id: reflection.id, ...changes });
+  const { text } = await edit({ text: 'a'.repeat(2000) });
+  assert.equal((await author.call('GET /today')).response.text, text);
+  await nextNoon(stack);
+  await refused(edit({ text: 'Late' }), 409, 'day_closed');
+  assert.equal((await edit({ text: 'Queued', writtenAt: reflection.createdAt })).text, 'Queued');
+});
+
+test('deleting a reflection un-shares it and locks the thread, but a reply’s retry still succeeds', async () => {
+  const { id, day, author, read, reflection } = await conversation();
+  const sent = await reply(author, id, day);
+  await author.call('DELETE /messages/:id', { id: reflection.id });
+  const { response, groups } = await author.call('GET /today');
+  assert.deepEqual(
+    [response.text, response.sharedGroupIds, groups[0].respondedCount],
+    ['A reflection', [], 0],
+  );
+  assert.deepEqual(await read(), LOCKED);
+  assert.deepEqual(await author.call('POST /messages', sent), sent);
+});
+
+test('a reflection can be deleted after its day', async () => {
+  const { author, texts, reflection } = await conversation();
+  await nextNoon(stack, 10);
+  await author.call('DELETE /messages/:id', { id: reflection.id });
+  assert.deepEqual(await texts(), ['']);
+});
+
+test('a message that is someone else’s or unknown is not found, even by the leader', async () => {
+  const { id: groupId, day, author, other } = await conversation();
+  await respond(other, [groupId]);
+  const theirs = await reply(other, groupId, day);
+  await refused(author.call('POST /messages', theirs), 404, 'not_found');
+  for (const id of [theirs.id, randomUUID()]) {
+    await refused(author.call('PATCH /messages/:id', { id, text: 'Mine' }), 404, 'not_found');
+    await refused(author.call('DELETE /messages/:id', { id }), 404, 'not_found');
+  }
+});
+
+test('past days come newest first, 30 a page, with their counts of reflections', async () => {
+  const { id, day, author } = await conversation();
+  await reply(author, id, day);
+  const page = async before => (await author.call('GET /groups/:id/days', { id, before })).days;
+  assert.deepEqual(await page(), []);
+  for (const days of [11, 11, 10]) await nextNoon(stack, days);
+  const newestFirst = Array.from({ length: 32 }, (_day, index) => ({
+    day: addDays(day, 31 - index),
+    responseCount: index === 31 ? 1 : 0,
+  }));
+  assert.deepEqual(await page(), newestFirst.slice(0, 30));
+  assert.deepEqual(await page(newestFirst[29].day), newestFirst.slice(30));
+});
