@@ -13,8 +13,9 @@ export function connectMail(url: string, from: string): Context['mail'] {
   return async (address, subject, text) => {
     await transport
       .sendMail({ from, to: { name: '', address }, subject, text })
-      .catch((error: { command?: string; responseCode?: number }) => {
-        const undeliverable = error.command === 'RCPT TO' && Number(error.responseCode) >= 500;
+      .catch((error: { rejected?: string[]; responseCode?: number }) => {
+        // Nodemailer rejects some addresses itself, with no code. A code under 500 means "try later".
+        const undeliverable = error.rejected?.length && (error.responseCode ?? 500) >= 500;
         throw undeliverable ? new Refusal('invalid', 'email: That address can’t receive mail.') : error;
       });
   };

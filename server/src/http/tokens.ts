@@ -16,9 +16,9 @@ export function tokenChecker(ctx: Context): (header: string | undefined) => Prom
 
     const { uid, exp } = await ctx.auth.verifyIdToken(token).catch((error: Error & { code?: string }) => {
       // Failing to reach Google's keys is our fault, and a 401 would sign people out for it.
+      // An error with no code is the SDK tripping over a token that it cannot decode.
       const ourFault =
-        !error.code?.startsWith('auth/') ||
-        error.code === 'auth/internal-error' ||
+        /^(app\/|auth\/internal-error)/.test(error.code ?? '') ||
         /^Error (fetching public keys|while making request)/.test(error.message);
       throw ourFault ? error : new Refusal('unauthorized');
     });
