@@ -104,7 +104,8 @@ export function buildApp(ctx: Context, { trustedProxies, afterWrite }: AppOption
         const input = readInput(routes[route].input, request) as never;
         const answer = await handlers[route](ctx, input, {
           userId: request.getDecorator('userId'),
-          ip: request.ip,
+          // A socket that has already closed has no address.
+          ip: request.ip ?? '',
         });
         if (method !== 'GET') afterWrite();
         reply.header('cache-control', 'no-store').type('application/json; charset=utf-8');

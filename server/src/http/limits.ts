@@ -20,8 +20,12 @@ export const limits = {
 type Limit = keyof typeof limits;
 type Subjects = Partial<Record<Limit, string>>;
 
+/** Some proxies forward the caller's port too: `192.0.2.1:50000` or `[2001:db8::1]:50000`. */
+const WITH_PORT = /^(?:([\d.]+)|\[(.+)\]):\d+$/;
+
 /** An IPv6 customer holds a whole /64. */
-export function networkOf(ip: string): string {
+export function networkOf(address: string): string {
+  const ip = address.replace(WITH_PORT, '$1$2');
   if (!ipaddr.isValid(ip)) return ip;
   return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }
