@@ -43,13 +43,23 @@ function findPieces(reference: string): Piece[] {
   return book.slice(first, last + 1);
 }
 
+/** The source lost or gained a few spaces where its footnotes were cut out. */
+const mendSpaces = (words: string): string =>
+  words
+    .replace(/\s+/g, ' ')
+    .replace(/(\p{Ll}[.!?])(\p{Lu})/gu, '$1 $2')
+    .replace(/— /g, '—')
+    // Nested quotation marks stay together when a line wraps.
+    .replace(/(?<=[“‘]) | (?=[”’])/g, '\u00a0')
+    .trim();
+
 /** A passage in the form that contract/passage.ts describes. Throws unless both ends are real verses. */
 export function passageText(reference: string): string {
   let text = '';
   let gap = '';
   let marked = '';
   for (const { type, chapterNumber, verseNumber, value } of findPieces(reference)) {
-    const words = value?.replace(/\s+/g, ' ').trim();
+    const words = value && mendSpaces(value);
     if (!verseNumber) {
       gap = type === 'line break' && gap !== '\n\n' ? '\n' : '\n\n';
     } else if (words) {
