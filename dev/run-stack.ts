@@ -9,13 +9,21 @@ import { LOOPBACK } from './services/listen.ts';
 import { startStack } from './stack.ts';
 
 const { values } = parseArgs({ options: { now: { type: 'string', default: new Date().toISOString() } } });
-const starting = startStack({ now: instant.parse(values.now) });
+if (!instant.safeParse(values.now).success) {
+  console.error('--now must be an ISO 8601 time, such as 2030-06-10T12:00:00Z');
+  process.exit(1);
+}
+const starting = startStack({ now: values.now });
 const control = Fastify({ forceCloseConnections: true });
-closeWithGrace({ delay: 15_000, logger: false }, async ({ err }) => {
+const { close } = closeWithGrace({ delay: 15_000, logger: false }, async ({ err }) => {
+  clearInterval(orphanWatch);
   if (err) console.error(err);
   await control.close();
   await (await starting).stop();
 });
+// npm passes SIGTERM only to the shell that it runs us in, and some shells die without passing it on.
+const parent = process.ppid;
+const orphanWatch = setInterval(() => process.env.npm_command && process.ppid !== parent && close(), 100);
 const stack = await starting;
 
 control.setErrorHandler<Error & { status?: number; code?: string }>((error, _request, reply) =>
@@ -47,4 +55,4 @@ control.get('/pushes', async () => {
 });
 
 if (!stack.ports.firestore) console.error(`No live updates: the mirror ${howToGet.firestore}`);
-console.log(JSON.stringify({ api: stack.api, control: await control.listen({ host: LOOPBACK }) }));
+console.log(JSON.stringify({ api: stack.api, control: await control.listen({ host: LOOPBACK, port: 0 }) }));
