@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import type { PasskeySettings } from './context.ts';
 
@@ -20,7 +21,7 @@ const schema = z.object({
     /^postgres(ql)?:\/\//,
     'a postgres:// address; an embedded database is not safe in production',
   ),
-  FIREBASE_KEY_FILE: required,
+  FIREBASE_KEY_FILE: required.refine(existsSync, { error: ({ input }) => `names no file: ${input}` }),
   SMTP_URL: matching(/^smtps?:\/\//, 'an smtp:// or smtps:// address'),
   MAIL_FROM: matching(/@/, 'an e-mail address'),
   PASSKEY_DOMAIN: matching(/^[a-z\d.-]+$/, 'a bare domain, such as study.example.org'),
