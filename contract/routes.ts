@@ -52,10 +52,10 @@ const credential = {
 const nothing = z.void();
 
 /** `input` holds path parameters, query and body together. */
-function route<Input extends z.ZodRawShape, Answer extends z.ZodType>(
+function route<Fields extends z.ZodRawShape, Result extends z.ZodType>(
   about: string,
-  input: Input,
-  answer: Answer,
+  input: Fields,
+  answer: Result,
   ...refusals: RefusalCode[]
 ) {
   return { about, input: z.object(input), answer, refusals };

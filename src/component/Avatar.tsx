@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { themed } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const initials = (name: string): string =>
+  name
+    .split(' ')
+    .filter((_word, index, words) => index === 0 || index === words.length - 1)
+    .map(([first = '']) => first.toUpperCase())
+    .join('');
+
+/** With `responded`, it has a checkmark or an empty ring. */
+export function Avatar({ name, responded }: { name: string; responded?: boolean }): ReactElement {
+  const styles = useStyles();
+  const waiting = responded === false;
+  return (
+    <View aria-hidden style={[styles.avatar, responded && styles.responded, waiting && styles.waiting]}>
+      <Text
+        kind="small"
+        color={waiting ? 'quiet' : 'accent'}
+        allowFontScaling={false}
+        style={styles.initials}
+      >
+        {initials(name)}
+      </Text>
+      {responded && (
+        <View style={styles.badge}>
+          <Icon name="check" color="onAccent" size={11} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const centered = { alignItems: 'center', justifyContent: 'center' } as const;
+
+const useStyles = themed(colors => ({
+  avatar: { ...centered, width: 40, height: 40, borderRadius: 20, backgroundColor: colors.wash },
+  responded: { borderWidth: 1.5, borderColor: colors.accent },
+  waiting: {
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    borderStyle: 'dashed',
+    backgroundColor: 'transparent',
+  },
+  initials: { fontWeight: '700' },
+  badge: {
+    ...centered,
+    position: 'absolute',
+    right: -5,
+    bottom: -5,
+    width: 18,
+    height: 18,
+    borderRadius: 9,
+    backgroundColor: colors.accent,
+  },
+}));

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { layout, radius, space, themed } from '../theme';
+
+export function Card({ onPress, children }: { onPress?: () => void; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  if (!onPress) return <View style={styles.card}>{children}</View>;
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      style={({ pressed }) => [styles.card, pressed && layout.pressed]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const useStyles = themed(colors => ({
+  card: {
+    gap: space.md,
+    padding: space.lg,
+    backgroundColor: colors.page,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: radius,
+  },
+}));

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { checkText, type TextRule } from '../../contract/text';
+import { layout, minTarget, radius, space, themed, type, useColors, type TypeName } from '../theme';
+import { ErrorText, Text } from './Text';
+
+interface InputProps extends TextInputProps {
+  label: string;
+  kind?: TypeName;
+  invalid?: boolean;
+}
+
+/** It never has a `maxLength`, which would silently cut what someone pastes. */
+export function Input({ label, kind = 'body', invalid, style, ...props }: InputProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  return (
+    <TextInput
+      aria-label={label}
+      placeholderTextColor={colors.quiet}
+      cursorColor={colors.accent}
+      textAlignVertical={props.multiline ? 'top' : 'center'}
+      maxFontSizeMultiplier={kind === 'code' ? 1.4 : undefined}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={[
+        type[kind],
+        // On iOS a line height pushes a single line off centre.
+        !props.multiline && { lineHeight: undefined },
+        styles.input,
+        focused && styles.focused,
+        invalid && styles.invalid,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** Appears as the limit comes near. */
+export function Counter({ rule, text }: { rule: TextRule; text: string }): ReactElement | null {
+  const { length } = checkText(rule, text);
+  if (rule.shape || length < rule.max * 0.8) return null;
+  return (
+    <Text kind="small" color={length > rule.max ? 'danger' : 'quiet'}>
+      {length} / {rule.max}
+    </Text>
+  );
+}
+
+interface FieldProps extends Omit<InputProps, 'label' | 'invalid'> {
+  rule: TextRule;
+  label?: string;
+  value: string;
+  error?: string | null;
+}
+
+export function Field({ rule, label = rule.label, error = null, ...props }: FieldProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <View style={layout.row}>
+        <Text kind="strong" style={layout.fill} aria-hidden>
+          {label}
+        </Text>
+        <Counter rule={rule} text={props.value} />
+      </View>
+      <Input label={label} invalid={Boolean(error)} {...props} />
+      <ErrorText>{error}</ErrorText>
+    </View>
+  );
+}
+
+const useStyles = themed(colors => ({
+  field: { gap: space.sm },
+  input: {
+    minHeight: minTarget + space.xs,
+    paddingHorizontal: space.md,
+    paddingTop: space.md,
+    paddingBottom: space.md,
+    color: colors.ink,
+    backgroundColor: colors.page,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  focused: { borderColor: colors.accent, outlineWidth: 1, outlineColor: colors.accent },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+}));

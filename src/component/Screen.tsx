@@ -1,0 +1,129 @@
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, minTarget, space, themed, useColors } from '../theme';
+import { IconButton } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export const OfflineContext = createContext(false);
+
+export interface Refresh {
+  refreshing: boolean;
+  refresh: () => void;
+}
+
+interface FrameProps {
+  title?: string;
+  subtitle?: string;
+  /** The screen at the bottom of the stack, with no way back. */
+  root?: boolean;
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+/** The header and the offline notice, around content that stays clear of the keyboard. */
+export function Frame({ title, subtitle, root, actions, children }: FrameProps): ReactElement {
+  const styles = useStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  const offline = useContext(OfflineContext);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
+      <View style={[styles.header, root && styles.rootHeader]}>
+        {!root && <IconButton icon="back" label="Back" onPress={() => navigation?.goBack()} />}
+        <View style={layout.fill}>
+          {title ? (
+            <Text
+              kind={root ? 'overline' : 'title'}
+              color={root ? 'quiet' : 'ink'}
+              role="heading"
+              numberOfLines={root ? 2 : 1}
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text kind="small" color="quiet" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+      </View>
+      {offline && (
+        <View style={styles.offline} role="status">
+          <Icon name="offline" color="quiet" size={18} />
+          <Text kind="small" color="quiet" style={layout.shrink} maxFontSizeMultiplier={1.5}>
+            Offline. What you write is kept.
+          </Text>
+        </View>
+      )}
+      <View role="main" style={layout.fill}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Screen({ load, children, ...frame }: FrameProps & { load?: Refresh }): ReactElement {
+  const styles = useStyles();
+  const { accent } = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
+        refreshControl={
+          load && (
+            <RefreshControl
+              refreshing={load.refreshing}
+              onRefresh={load.refresh}
+              tintColor={accent}
+              colors={[accent]}
+            />
+          )
+        }
+      >
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+const useStyles = themed(colors => ({
+  frame: { flex: 1, backgroundColor: colors.paper },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: minTarget + space.md,
+    paddingHorizontal: space.sm,
+  },
+  rootHeader: { paddingLeft: space.lg },
+  offline: {
+    ...layout.tightRow,
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    paddingHorizontal: space.lg,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    width: '100%',
+    maxWidth: 640,
+    alignSelf: 'center',
+  },
+}));

@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, radius, space, themed } from '../theme';
+import { Button } from './Button';
+import type { Task } from './task';
+import { ErrorText, Text } from './Text';
+
+interface Props {
+  title: string;
+  text?: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** A question or a short menu over the screen. It is open for as long as it is rendered. */
+export function Sheet({ title, text, onClose, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[layout.grow, { minHeight: top + space.xl }]}
+        />
+        <View style={styles.sheet}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottom + space.md }]}
+          >
+            <Text kind="title" role="heading">
+              {title}
+            </Text>
+            {text ? <Text color="quiet">{text}</Text> : null}
+            {children}
+            <Button kind="plain" label="Cancel" onPress={onClose} />
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Props {
+  action: string;
+  task: Task;
+  disabled?: boolean;
+  /** The sheet closes once this succeeds, and shows the task's error if it does not. */
+  onConfirm: () => Promise<unknown>;
+}
+
+/** Asks before something that cannot be undone. */
+export function Confirm({
+  action,
+  task,
+  disabled,
+  onConfirm,
+  onClose,
+  children,
+  ...sheet
+}: ConfirmProps): ReactElement {
+  function close(): void {
+    task.setError(null);
+    onClose();
+  }
+  return (
+    <Sheet {...sheet} onClose={close}>
+      {children}
+      <ErrorText>{task.error}</ErrorText>
+      <Button
+        kind="danger"
+        label={action}
+        busy={task.busy}
+        disabled={disabled}
+        onPress={() => task.run(() => onConfirm().then(close))}
+      />
+    </Sheet>
+  );
+}
+
+const useStyles = themed(colors => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colors.page,
+    borderTopLeftRadius: radius * 2,
+    borderTopRightRadius: radius * 2,
+  },
+  content: { gap: space.md, padding: space.lg },
+}));

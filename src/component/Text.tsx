@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { type, useColors, type Color, type TypeName } from '../theme';
+
+interface Props extends TextProps {
+  kind?: TypeName;
+  color?: Color;
+  center?: boolean;
+}
+
+export function Text({ kind = 'body', color = 'ink', center, style, ...props }: Props): ReactElement {
+  const look = { color: useColors()[color], textAlign: center ? 'center' : undefined } as const;
+  // Large type is already legible, and at the full scale a long word would not fit the screen.
+  const maxScale = kind === 'display' || kind === 'code' ? 1.4 : undefined;
+  return <NativeText maxFontSizeMultiplier={maxScale} style={[type[kind], look, style]} {...props} />;
+}
+
+export function SectionTitle({ children }: { children: string }): ReactElement {
+  return (
+    <Text kind="overline" color="quiet" role="heading">
+      {children}
+    </Text>
+  );
+}
+
+export function ErrorText({ children }: { children: string | null }): ReactElement | null {
+  return children ? (
+    <Text kind="small" color="danger" role="alert" aria-live="polite">
+      {children}
+    </Text>
+  ) : null;
+}

@@ -1,0 +1,45 @@
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  useNavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { OfflineContext } from '../component/Screen';
+import { push } from '../store/device/push';
+import { useAppSelector } from '../store/hooks';
+import { selectOffline } from '../store/selectors';
+import { readClock } from '../store/status';
+import { useColors } from '../theme';
+import { Stack } from './stack';
+
+const Navigation = createStaticNavigation(Stack);
+
+export function Navigator(): ReactElement {
+  const navigation = useNavigationContainerRef<ParamListBase>();
+  const [ready, setReady] = useState(false);
+  const offline = useAppSelector(selectOffline);
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: useColors().paper } };
+
+  // Every notification leads to today's item, with Today behind it.
+  useEffect(() => {
+    if (!ready) return;
+    return push.onTapped(() =>
+      navigation.reset({
+        index: 1,
+        routes: [{ name: 'Today' }, { name: 'StudyItem', params: { day: readClock().today } }],
+      }),
+    );
+  }, [ready, navigation]);
+
+  return (
+    <OfflineContext value={offline}>
+      <Navigation
+        ref={navigation}
+        theme={theme}
+        documentTitle={{ enabled: false }}
+        onReady={() => setReady(true)}
+      />
+    </OfflineContext>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState, type ReactElement } from 'react';
+import type { Group } from '../../../contract/entities';
+import { textRules } from '../../../contract/text';
+import { Button } from '../../component/Button';
+import { Field } from '../../component/Field';
+import { Confirm } from '../../component/Sheet';
+import { deleteGroup } from '../../store/groups';
+import { useAppDispatch, useTask } from '../../store/hooks';
+
+/** Case, spacing, the style of quote and emoji differ between keyboards, and prove nothing. */
+function gist(name: string): string {
+  const lower = name.normalize('NFKC').toLowerCase().trim();
+  return lower.replace(/[^\p{L}\p{N}]/gu, '') || lower;
+}
+
+export function DeleteGroup({ group }: { group: Group }): ReactElement {
+  const dispatch = useAppDispatch();
+  const task = useTask();
+  const [typed, setTyped] = useState<string | null>(null);
+  return (
+    <>
+      <Button kind="danger" label="Delete group" onPress={() => setTyped('')} />
+      {typed !== null && (
+        <Confirm
+          title={`Delete ${group.name}?`}
+          text="The group, its streak and its conversations go for everyone. Each person keeps their own reflections in History."
+          action="Delete for everyone"
+          disabled={gist(typed) !== gist(group.name)}
+          task={task}
+          onConfirm={() => dispatch(deleteGroup(group.id))}
+          onClose={() => setTyped(null)}
+        >
+          <Field
+            rule={textRules.groupName}
+            label="Type the group’s name to confirm"
+            value={typed}
+            onChangeText={setTyped}
+            autoCorrect={false}
+          />
+        </Confirm>
+      )}
+    </>
+  );
+}

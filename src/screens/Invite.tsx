@@ -1,0 +1,94 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { Share, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { dayIn } from '../../contract/days';
+import { inviteText } from '../../contract/invite';
+import { Button } from '../component/Button';
+import { Card } from '../component/Card';
+import { shortDay } from '../component/format';
+import { Pending } from '../component/Notice';
+import { Screen } from '../component/Screen';
+import { Confirm } from '../component/Sheet';
+import { ErrorText, Text } from '../component/Text';
+import { regenerateInvite } from '../store/groups';
+import { useAppDispatch, useAppSelector, useGroup, useLoad, useTask } from '../store/hooks';
+import { loadInvite } from '../store/loads';
+import { selectDetails } from '../store/selectors';
+import { layout, palettes } from '../theme';
+
+export function Invite({ route }: StaticScreenProps<{ groupId: string }>): ReactElement {
+  const { groupId } = route.params;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const load = useLoad(() => loadInvite(groupId), [groupId]);
+  const [sharing, regenerating] = [useTask(), useTask()];
+  const [asking, setAsking] = useState(false);
+  const group = useGroup(groupId);
+  const invite = useAppSelector(state => selectDetails(state, groupId)?.invite);
+  const { now, timeZone } = useAppSelector(state => state.status);
+
+  const share = (code: string): Promise<void> =>
+    sharing.run(() =>
+      Share.share({
+        message: `Read a passage a day with us in “${group.name}”. Join with the ${inviteText(code)}`,
+      }),
+    );
+
+  return (
+    <Screen
+      title="Invite"
+      subtitle={group.name}
+      load={load}
+      actions={<Button compact kind="plain" label="Done" onPress={navigation.goBack} />}
+    >
+      {invite && Date.parse(invite.expiresAt) > now ? (
+        <>
+          <Card>
+            <View style={layout.centered}>
+              <View role="img" aria-label="QR code of the invite">
+                {/* Dark on light in both themes, which is what scanners read best. */}
+                <QRCode
+                  value={inviteText(invite.code)}
+                  size={220}
+                  quietZone={24}
+                  color={palettes.light.ink}
+                  backgroundColor={palettes.light.page}
+                />
+              </View>
+              <Text
+                kind="code"
+                testID="invite-code"
+                selectable
+                center
+                accessibilityLabel={[...invite.code].join(' ')}
+              >
+                {invite.code}
+              </Text>
+              <Text kind="small" color="quiet" center>
+                Anyone with this code can join until {shortDay(dayIn(timeZone, new Date(invite.expiresAt)))}.
+              </Text>
+            </View>
+          </Card>
+          <ErrorText>{sharing.error}</ErrorText>
+          <Button icon="share" label="Share invite" onPress={() => share(invite.code)} />
+          {group.role === 'leader' && (
+            <Button kind="plain" label="Regenerate code" onPress={() => setAsking(true)} />
+          )}
+        </>
+      ) : (
+        <Pending what="the invite code" load={load} />
+      )}
+      {asking && (
+        <Confirm
+          title="Make a new code?"
+          text="The old code stops working. Everyone who has already joined stays."
+          action="Make a new code"
+          task={regenerating}
+          onConfirm={() => dispatch(regenerateInvite(groupId))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Member } from '../../contract/entities';
+import { Button } from '../component/Button';
+import { LeaveGroup } from '../component/LeaveGroup';
+import { MemberRow } from '../component/MemberRow';
+import { Pending } from '../component/Notice';
+import { Screen } from '../component/Screen';
+import { ErrorText } from '../component/Text';
+import { leaveGroup, nudge } from '../store/groups';
+import { useAppDispatch, useAppSelector, useGroup, useLoad, useTask, useWatch } from '../store/hooks';
+import { watchGroupDay } from '../store/live';
+import { loadGroup } from '../store/loads';
+import { selectDetails, selectMe } from '../store/selectors';
+
+function Nudgeable({
+  groupId,
+  member,
+  isYou,
+}: {
+  groupId: string;
+  member: Member;
+  isYou: boolean;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const task = useTask();
+  const label = member.nudged ? 'Nudged' : 'Nudge';
+  const button = (
+    <Button
+      compact
+      kind="outline"
+      label={label}
+      spokenLabel={`${label} ${member.displayName}`}
+      disabled={member.nudged}
+      busy={task.busy}
+      onPress={() => task.run(() => dispatch(nudge(groupId, member.userId)))}
+    />
+  );
+  return (
+    <>
+      <MemberRow member={member} isYou={isYou} trailing={!isYou && !member.responded && button} />
+      <ErrorText>{task.error}</ErrorText>
+    </>
+  );
+}
+
+export function Members({ route }: StaticScreenProps<{ groupId: string }>): ReactElement {
+  const { groupId } = route.params;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const leaving = useTask();
+  const load = useLoad(() => loadGroup(groupId), [groupId]);
+  const group = useGroup(groupId);
+  const members = useAppSelector(state => selectDetails(state, groupId)?.members);
+  const myId = useAppSelector(selectMe)?.id;
+  useWatch(watchGroupDay, groupId, group.day);
+
+  return (
+    <Screen title="Members" subtitle={group.name} load={load}>
+      <View>
+        {members?.map(member => (
+          <Nudgeable key={member.userId} groupId={groupId} member={member} isYou={member.userId === myId} />
+        )) ?? <Pending what="the members" load={load} />}
+      </View>
+      <Button
+        kind="outline"
+        icon="plus"
+        label="Invite someone"
+        onPress={() => navigation.navigate('Invite', { groupId })}
+      />
+      <LeaveGroup group={group} task={leaving} onConfirm={() => dispatch(leaveGroup(groupId))} />
+    </Screen>
+  );
+}

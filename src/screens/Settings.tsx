@@ -1,0 +1,144 @@
+import { useState, type ReactElement } from 'react';
+import { Linking, View } from 'react-native';
+import type { Input } from '../../contract/routes';
+import { textRules } from '../../contract/text';
+import { Button } from '../component/Button';
+import { count } from '../component/format';
+import { NameForm } from '../component/NameForm';
+import { Notice, Pending } from '../component/Notice';
+import { Row, SwitchRow } from '../component/Row';
+import { Screen } from '../component/Screen';
+import { Confirm } from '../component/Sheet';
+import { ErrorText, SectionTitle, Text } from '../component/Text';
+import { TimePicker } from '../component/TimePicker';
+import { useAppDispatch, useAppSelector, useLoad, useTask } from '../store/hooks';
+import { inBackground, loadProfile } from '../store/loads';
+import { askForPush } from '../store/notifications';
+import { selectMe, selectUnsentCount } from '../store/selectors';
+import { deleteAccount, signOut } from '../store/signOut';
+import { updateProfile } from '../store/writes';
+import { layout } from '../theme';
+
+function PermissionBanner(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const permission = useAppSelector(state => state.status.pushPermission);
+  if (!permission || permission === 'granted') return null;
+  return (
+    <Notice
+      icon="bell"
+      title="Notifications are off"
+      text="Reminders and nudges can’t reach this phone. Everything else works as usual."
+    >
+      {permission === 'denied' ? (
+        <Button compact kind="outline" label="Open system settings" onPress={() => Linking.openSettings()} />
+      ) : (
+        <Button
+          compact
+          kind="outline"
+          label="Allow notifications"
+          onPress={() => dispatch(inBackground(askForPush()))}
+        />
+      )}
+    </Notice>
+  );
+}
+
+function Account({ email }: { email?: string }): ReactElement {
+  const dispatch = useAppDispatch();
+  const task = useTask();
+  const unsent = useAppSelector(selectUnsentCount);
+  const [asking, setAsking] = useState<'sign out' | 'delete' | null>(null);
+  const confirm = { task, onClose: () => setAsking(null) };
+  return (
+    <View style={layout.stack}>
+      <SectionTitle>Account</SectionTitle>
+      {email && <Text color="quiet">Signed in as {email}</Text>}
+      {!asking && <ErrorText>{task.error}</ErrorText>}
+      <Button
+        kind="outline"
+        label="Sign out"
+        onPress={() => (unsent ? setAsking('sign out') : task.run(() => dispatch(signOut())))}
+      />
+      <Button kind="danger" label="Delete account" onPress={() => setAsking('delete')} />
+      {asking === 'sign out' && (
+        <Confirm
+          {...confirm}
+          title="Some things haven’t been sent"
+          text={`Signing out now erases ${count(unsent, 'unsent change')} from this phone, drafts included.`}
+          action="Erase and sign out"
+          onConfirm={() => dispatch(signOut())}
+        />
+      )}
+      {asking === 'delete' && (
+        <Confirm
+          {...confirm}
+          title="Delete your account?"
+          text="Your reflections and replies are erased everywhere, and you leave every group. This can’t be undone."
+          action="Delete my account"
+          onConfirm={() => dispatch(deleteAccount())}
+        />
+      )}
+    </View>
+  );
+}
+
+export function Settings(): ReactElement {
+  const dispatch = useAppDispatch();
+  const naming = useTask();
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const load = useLoad(loadProfile, []);
+  const me = useAppSelector(selectMe);
+  // Not a task, which would drop a second switch that is flipped while the first is saved.
+  const change = (changes: Input<'PATCH /me'>): Promise<void> =>
+    dispatch(updateProfile(changes)).then(
+      () => setSaveError(null),
+      (error: Error) => setSaveError(error.message),
+    );
+
+  return (
+    <Screen title="Settings">
+      <PermissionBanner />
+      {me ? (
+        <>
+          <NameForm
+            rule={textRules.displayName}
+            saved={me.displayName}
+            task={naming}
+            onSave={displayName => dispatch(updateProfile({ displayName }))}
+          />
+          <View>
+            <SectionTitle>Notifications</SectionTitle>
+            <SwitchRow
+              title="Daily reminder"
+              detail="Skipped once you have responded"
+              value={me.reminderOn}
+              onChange={reminderOn => change({ reminderOn })}
+            />
+            {me.reminderOn && (
+              <Row
+                title="Reminder time"
+                trailing={
+                  <TimePicker
+                    label="Reminder time"
+                    value={me.reminderTime}
+                    onChange={reminderTime => change({ reminderTime })}
+                  />
+                }
+              />
+            )}
+            <SwitchRow
+              title="Nudges"
+              detail="When someone in a group thinks of you"
+              value={me.nudgesOn}
+              onChange={nudgesOn => change({ nudgesOn })}
+            />
+            <ErrorText>{saveError}</ErrorText>
+          </View>
+        </>
+      ) : (
+        <Pending what="your settings" load={load} />
+      )}
+      <Account email={me?.email} />
+    </Screen>
+  );
+}

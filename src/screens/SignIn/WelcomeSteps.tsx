@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import type { User } from '../../../contract/entities';
+import { textRules } from '../../../contract/text';
+import { Button } from '../../component/Button';
+import { Field } from '../../component/Field';
+import { ErrorText } from '../../component/Text';
+import { useTask, valid } from '../../store/hooks';
+import { createPasskey, introduce, startSession } from '../../store/signIn';
+import { Intro } from './Intro';
+
+export function NameStep({
+  user,
+  onDone,
+}: {
+  user: User;
+  onDone: (user: User) => Promise<void>;
+}): ReactElement {
+  const task = useTask();
+  const [name, setName] = useState('');
+  const submit = (): Promise<void> =>
+    task.run(async () => onDone(await introduce(user, valid(textRules.displayName, name))));
+  return (
+    <>
+      <Intro
+        title="Welcome"
+        text="What should your groups call you? They see this name, and never your e-mail address."
+      />
+      <Field
+        rule={textRules.displayName}
+        value={name}
+        onChangeText={setName}
+        error={task.error}
+        autoFocus
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+      />
+      <Button label="Continue" busy={task.busy} onPress={submit} />
+    </>
+  );
+}
+
+export function PasskeyStep({ user }: { user: User }): ReactElement {
+  const task = useTask();
+  const create = (): Promise<void> => task.run(() => createPasskey(user).then(() => startSession(user)));
+  return (
+    <>
+      <Intro
+        title="Skip the code next time"
+        text="A passkey signs you in with your face, fingerprint or screen lock."
+      />
+      <ErrorText>{task.error}</ErrorText>
+      <Button icon="key" label="Create a passkey" busy={task.busy} onPress={create} />
+      <Button kind="plain" label="Not now" onPress={() => startSession(user)} />
+    </>
+  );
+}

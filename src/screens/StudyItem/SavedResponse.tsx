@@ -1,0 +1,80 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../component/Button';
+import { Card } from '../../component/Card';
+import { Confirm } from '../../component/Sheet';
+import { Sending, Status } from '../../component/Status';
+import { SectionTitle, Text } from '../../component/Text';
+import type { ShownResponse } from '../../store/cache/shape';
+import { useAppDispatch, useAppSelector, useTask } from '../../store/hooks';
+import { selectGroups } from '../../store/selectors';
+import { deleteResponse, startEditingResponse } from '../../store/writes';
+import { layout } from '../../theme';
+
+export function SavedResponse({
+  response,
+  isOpen,
+}: {
+  response: ShownResponse;
+  isOpen: boolean;
+}): ReactElement {
+  const { id, day, text, sharedGroupIds, sending } = response;
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const task = useTask();
+  const [deleting, setDeleting] = useState(false);
+  const sharedWith = useAppSelector(selectGroups).filter(group => sharedGroupIds.includes(group.id));
+  const readers = sharedWith.map(group => group.name).join(', ') || 'a group you were in';
+
+  /** Goes back to the thread, if that is where we came from. */
+  function discuss(groupId: string): void {
+    const below = navigation.getState()?.routes.at(-2);
+    const cameFromIt =
+      below?.name === 'Conversation' && (below.params as { groupId: string }).groupId === groupId;
+    navigation.dispatch(
+      cameFromIt ? StackActions.pop() : StackActions.push('Conversation', { groupId, day }),
+    );
+  }
+
+  return (
+    <View style={layout.stack}>
+      <Card>
+        <SectionTitle>Your reflection</SectionTitle>
+        <Text kind="reflection" selectable>
+          {text}
+        </Text>
+        {sending && <Sending />}
+        <Status
+          icon={sharedGroupIds.length ? 'people' : 'lock'}
+          label={sharedGroupIds.length ? `Shared with ${readers}` : 'Only you can read it'}
+        />
+      </Card>
+      {sharedWith.map((group, index) => (
+        <Button
+          key={group.id}
+          kind={index || !isOpen ? 'outline' : 'primary'}
+          icon="talk"
+          label={`Discuss with ${group.name}`}
+          onPress={() => discuss(group.id)}
+        />
+      ))}
+      {isOpen && (
+        <View style={layout.wrap}>
+          <Button grow kind="plain" label="Edit" onPress={() => dispatch(startEditingResponse(day))} />
+          <Button grow kind="plain" label="Delete" onPress={() => setDeleting(true)} />
+        </View>
+      )}
+      {deleting && (
+        <Confirm
+          title="Delete your reflection?"
+          text="It is erased from your History and from every group, and the day no longer counts as responded."
+          action="Delete reflection"
+          task={task}
+          onConfirm={() => dispatch(deleteResponse(id, day))}
+          onClose={() => setDeleting(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import type { StudyItem } from '../../../contract/entities';
+import { parsePassage } from '../../../contract/passage';
+import { Card } from '../../component/Card';
+import { Flame } from '../../component/Flame';
+import { Sending, Status } from '../../component/Status';
+import { Text } from '../../component/Text';
+import { useAppSelector } from '../../store/hooks';
+import { selectPersonalStreak, selectResponse } from '../../store/selectors';
+import { draftKeys } from '../../store/writing';
+import { layout, radius, space, themed, useColors } from '../../theme';
+
+const opening = (passageText: string): string =>
+  parsePassage(passageText.slice(0, 400))
+    .flatMap(line => line.runs.map(run => run.text.trim()))
+    .join(' ');
+
+export function ReadingCard({ item, onPress }: { item: StudyItem; onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const { accent } = useColors();
+  const response = useAppSelector(state => selectResponse(state, item.day));
+  const hasDraft = useAppSelector(state =>
+    Boolean(state.writing.drafts[draftKeys.response(item.day)]?.text.trim()),
+  );
+  const streak = useAppSelector(selectPersonalStreak);
+  const invitation = hasDraft ? 'Continue writing' : 'Read and reflect';
+
+  return (
+    <Card onPress={onPress}>
+      <View style={styles.ribbon}>
+        <Svg width={20} height={44} aria-hidden>
+          <Path d="M0 0h20v44l-10-9-10 9z" fill={accent} />
+        </Svg>
+      </View>
+      <Text kind="overline" color="accent" style={styles.reference}>
+        {item.reference}
+      </Text>
+      <Text kind="display">{item.title}</Text>
+      <Text kind="reflection" color="quiet" numberOfLines={3} aria-hidden>
+        {opening(item.passageText)}
+      </Text>
+      <View style={styles.footer}>
+        {response?.sending ? (
+          <Sending />
+        ) : (
+          <Status icon={response ? 'done' : 'ring'} label={response ? 'Responded' : 'Not started'} />
+        )}
+        <View style={[layout.tightRow, layout.shrink]}>
+          <Flame lit={streak > 0} size={20} />
+          <Text kind="small" color="quiet" style={layout.shrink}>
+            {streak ? `${streak}-day streak` : 'A fresh start'}
+          </Text>
+        </View>
+      </View>
+      <View style={[styles.action, (!response || hasDraft) && styles.primary]}>
+        <Text kind="strong" color={response && !hasDraft ? 'accent' : 'onAccent'} center>
+          {response && !hasDraft ? 'Read again' : invitation}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themed(colors => ({
+  ribbon: { position: 'absolute', top: -1, right: space.lg },
+  reference: { marginRight: space.xl, marginTop: space.xs },
+  footer: {
+    ...layout.wrap,
+    justifyContent: 'space-between',
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+  action: { padding: space.md, borderRadius: radius, borderWidth: 1, borderColor: colors.accent },
+  primary: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,5 @@
+export function startDiagnostics(): void {}
+
+export function reportError(error: unknown): void {
+  console.error(error);
+}

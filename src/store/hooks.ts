@@ -1,0 +1,118 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type DependencyList } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import type { Day } from '../../contract/days';
+import type { Group } from '../../contract/entities';
+import { checkText, type TextRule } from '../../contract/text';
+import { hasCode, Problem } from './api';
+import { reportError } from './device/diagnostics';
+import { selectGroup, selectOffline, selectToday } from './selectors';
+import type { State, Thunk, UserStore } from './userStore';
+
+export const useAppDispatch = useDispatch.withTypes<UserStore['dispatch']>();
+export const useAppSelector = useSelector.withTypes<State>();
+
+/** For a group's screens, which the navigator shows only while the group is there. */
+export const useGroup = (groupId: string): Group => useAppSelector(state => selectGroup(state, groupId))!;
+
+function explain(error: unknown): string {
+  if (error instanceof Problem) return error.message;
+  reportError(error);
+  return 'Something went wrong. Please try again.';
+}
+
+/** Work that a button starts. A second tap is ignored while the first is at work. */
+export function useTask() {
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string | null>(null);
+  const running = useRef(false);
+
+  async function run(work: () => Promise<unknown>): Promise<void> {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    setError(null);
+    try {
+      await work();
+    } catch (failure) {
+      setError(explain(failure));
+    }
+    running.current = false;
+    setBusy(false);
+  }
+  return { busy, error, setError, run };
+}
+
+export interface Load {
+  refreshing: boolean;
+  done: boolean;
+  /** Why the last try failed. */
+  error: string | null;
+  offline: boolean;
+  refresh: () => void;
+}
+
+/** Refreshes a screen's data behind what it already shows: on focus, on resume and on reconnection. */
+export function useLoad(makeLoad: () => Thunk, deps: DependencyList): Load {
+  const dispatch = useAppDispatch();
+  const catchUps = useAppSelector(state => state.status.catchUps);
+  const [outcome, setOutcome] = useState<{ subject?: string; failure?: unknown }>({});
+  const [refreshing, setRefreshing] = useState(false);
+  const subject = deps.join();
+  const load = useCallback(
+    () =>
+      dispatch(makeLoad()).then(
+        () => setOutcome({ subject }),
+        error => setOutcome({ failure: error }),
+      ),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- `subject` stands for what `makeLoad` uses
+    [subject, catchUps],
+  );
+
+  useFocusEffect(useCallback(() => void load(), [load]));
+  const { failure } = outcome;
+  const offline = useAppSelector(selectOffline);
+  return {
+    refreshing,
+    offline,
+    done: outcome.subject === subject,
+    error: failure instanceof Problem && !hasCode(failure, 'offline') ? failure.message : null,
+    refresh() {
+      setRefreshing(true);
+      void load().then(() => setRefreshing(false));
+    },
+  };
+}
+
+/** Listens to the mirror while the screen is in view. */
+export function useWatch(
+  watch: (groupId: string, day: Day) => Thunk<() => void>,
+  groupId: string,
+  day: Day,
+  enabled = true,
+): void {
+  const dispatch = useAppDispatch();
+  useFocusEffect(
+    useCallback(
+      () => (enabled ? dispatch(watch(groupId, day)) : undefined),
+      [dispatch, watch, groupId, day, enabled],
+    ),
+  );
+}
+
+/** Whether `day` can still be written for: it is today, or was for as long as we have been in the foreground. */
+export function useDayIsOpen(day: Day): boolean {
+  const isToday = useAppSelector(state => selectToday(state) === day);
+  const inForeground = useAppSelector(state => state.status.inForeground);
+  const [stayed, setStayed] = useState(false);
+  const stays = inForeground && (isToday || stayed);
+  if (stays !== stayed) setStayed(stays);
+  return isToday || stays;
+}
+
+/** The cleaned text, or else a Problem that says what is wrong with it. */
+export function valid(rule: TextRule, typed: string): string {
+  const { text, problem } = checkText(rule, typed);
+  if (problem) throw new Problem('invalid', problem);
+  return text;
+}

@@ -1,0 +1,77 @@
+import type { Day } from '../../contract/days';
+import type { Group } from '../../contract/entities';
+import { cacheActions } from './cache/slice';
+import { call } from './call';
+import type { Thunk } from './userStore';
+
+export const loadProfile = (): Thunk => async dispatch => {
+  dispatch(cacheActions.profileLoaded(await dispatch(call('GET /me', {}))));
+};
+
+export const loadGroup =
+  (id: string): Thunk =>
+  async dispatch => {
+    dispatch(cacheActions.groupLoaded(await dispatch(call('GET /groups/:id', { id }, id))));
+  };
+
+export const loadPastDays =
+  (groupId: string, before?: Day): Thunk =>
+  async dispatch => {
+    const page = await dispatch(call('GET /groups/:id/days', { id: groupId, before }, groupId));
+    dispatch(cacheActions.pastDaysLoaded({ groupId, before, ...page }));
+  };
+
+export const loadGroupHome =
+  (groupId: string): Thunk =>
+  async dispatch => {
+    await Promise.all([dispatch(loadGroup(groupId)), dispatch(loadPastDays(groupId))]);
+  };
+
+export const loadThread =
+  (groupId: string, day: Day): Thunk =>
+  async dispatch => {
+    const thread = await dispatch(call('GET /groups/:id/days/:day/messages', { id: groupId, day }, groupId));
+    dispatch(cacheActions.threadLoaded({ groupId, day, ...thread }));
+  };
+
+export const loadInvite =
+  (groupId: string): Thunk =>
+  async dispatch => {
+    const invite = await dispatch(call('GET /groups/:id/invite', { id: groupId }, groupId));
+    dispatch(cacheActions.inviteLoaded({ groupId, invite }));
+  };
+
+export const loadMonth =
+  (month: string): Thunk =>
+  async dispatch => {
+    dispatch(cacheActions.monthLoaded({ month, ...(await dispatch(call('GET /responses', { month }))) }));
+  };
+
+const summary = (group?: Group): string => `${group?.day} ${group?.respondedCount} ${group?.memberCount}`;
+
+/** Also fetches ahead for the groups that have moved, so that their screens open full, even offline. */
+const fetchToday = (): Thunk => async (dispatch, getState) => {
+  const today = await dispatch(call('GET /today', {}));
+  const { groups: before, details } = getState().cache;
+  dispatch(cacheActions.todayLoaded(today));
+
+  for (const group of today.groups) {
+    const known = details[group.id];
+    const moved = summary(group) !== summary(before.find(({ id }) => id === group.id));
+    const unlocked = today.response?.sharedGroupIds.includes(group.id);
+    if (moved || !known?.pastDays) dispatch(inBackground(loadGroupHome(group.id)));
+    if (unlocked && (moved || !known?.threads[today.day]?.loaded)) {
+      dispatch(inBackground(loadThread(group.id, today.day)));
+    }
+  }
+};
+
+/** Launch and resume ask for it from two places at once, so callers share one load. */
+export const loadToday = (): Thunk => (dispatch, _getState, runtime) =>
+  (runtime.loadingToday ??= dispatch(fetchToday()).finally(() => (runtime.loadingToday = undefined)));
+
+/** For work that no one is waiting on, and that the next refresh repeats. */
+export const inBackground =
+  (work: Thunk): Thunk<void> =>
+  dispatch =>
+    void dispatch(work).catch(() => {});

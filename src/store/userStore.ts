@@ -1,0 +1,90 @@
+import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { bounds } from './cache/bounds';
+import type { Cache } from './cache/shape';
+import { cacheReducer } from './cache/slice';
+import { storedRecord } from './device/storage';
+import { status } from './status';
+import { writing } from './writing';
+
+const CACHE_VERSION = 1;
+const WRITING_VERSION = 1;
+
+export interface State {
+  cache: Cache;
+  writing: ReturnType<typeof writing>;
+  status: ReturnType<typeof status>;
+}
+
+/** What one signed-in user's thunks share. */
+export interface Runtime {
+  userId: string;
+  closed: boolean;
+  /** Counts the changes that the server has answered, so that a load can tell it was overtaken. */
+  changes: number;
+  /** Keys of writes that are not yet known to be on disk, and so may not be sent. */
+  unsaved: Set<string>;
+  /** Set while the outbox is being sent; calling it cuts a pause short. */
+  hurry?: () => void;
+  loadingToday?: Promise<void>;
+  /** The push token that the server was given in this run. */
+  registeredToken?: string;
+  /** Rejects unless the outbox and the drafts are on disk. */
+  save: () => Promise<void>;
+  /** The cache always leaves the phone. The unsent words do only if `eraseWriting`. */
+  close: (options: { eraseWriting: boolean }) => Promise<void>;
+}
+
+export type Thunk<Result = Promise<void>> = ThunkAction<Result, State, Runtime, UnknownAction>;
+
+/** Each user has a store and records of their own, so nothing can cross to the next who signs in. */
+export async function openUserStore(userId: string) {
+  const cacheRecord = storedRecord(`cache/${userId}`, 3);
+  const writingRecord = storedRecord(`writing/${userId}`);
+  // Without `timeout: 0`, redux-persist takes a slow read for an empty one.
+  const reducer = combineReducers({
+    status,
+    writing: persistReducer(
+      { key: 'writing', version: WRITING_VERSION, timeout: 0, storage: writingRecord },
+      writing,
+    ),
+    cache: persistReducer<Cache>(
+      {
+        key: 'cache',
+        version: CACHE_VERSION,
+        timeout: 0,
+        throttle: 100,
+        storage: cacheRecord,
+        transforms: bounds,
+        migrate: async stored => (stored?._persist.version === CACHE_VERSION ? stored : undefined),
+      },
+      cacheReducer,
+    ),
+  });
+
+  const runtime: Runtime = {
+    userId,
+    closed: false,
+    changes: 0,
+    unsaved: new Set(),
+    async save() {
+      await persistor.flush();
+      await writingRecord.confirm();
+    },
+    async close({ eraseWriting }) {
+      runtime.closed = true;
+      await runtime.save().catch(() => {});
+      await Promise.all([cacheRecord.close(true), writingRecord.close(eraseWriting)]);
+    },
+  };
+  const store = configureStore({
+    reducer,
+    middleware: getDefault =>
+      getDefault({ thunk: { extraArgument: runtime }, serializableCheck: false, immutableCheck: false }),
+  });
+  let persistor: ReturnType<typeof persistStore>;
+  await new Promise<void>(resolve => (persistor = persistStore(store, null, resolve)));
+  return store;
+}
+
+export type UserStore = Awaited<ReturnType<typeof openUserStore>>;
