@@ -1,0 +1,3 @@
+import { buildPreview } from '../dev/preview.ts';
+
+export const globalSetup = buildPreview;
