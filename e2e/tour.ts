@@ -39,7 +39,7 @@ export async function tour(world, { crowded = false, ...browserOptions }, visit)
   const code = await person.requestCode();
   await show('sign-in-code', 'Check your e-mail');
   await person.type('Code', code);
-  await show('sign-in-passkey', 'Skip the code next time');
+  await show('sign-in-passkey', 'No code next time');
   await person.tap('Not now');
   await show('today', name);
 
@@ -99,7 +99,7 @@ export const doubleText = page =>
       // Each text is scaled by React's own prop, as far as that allows.
       let fiber = element[Object.keys(element).find(key => key.startsWith('__reactFiber'))];
       let scale = 2;
-      for (let depth = 0; fiber && depth < 4; depth++, fiber = fiber.return) {
+      for (let depth = 0; fiber && depth < 7; depth++, fiber = fiber.return) {
         const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
         scale = Math.min(scale, allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? 2));
       }

@@ -1,12 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, Switch, View } from 'react-native';
+import { Pressable, Switch, useWindowDimensions, View } from 'react-native';
 import { layout, space, themed, useColors } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+const NARROWEST_WORDS = 100;
+
 interface Props {
   title: string;
   detail?: string;
+  /** The detail is cut to two lines. */
+  excerpt?: boolean;
   leading?: ReactNode;
   /** A row that can be pressed shows a chevron unless this is given. */
   trailing?: ReactNode;
@@ -15,8 +19,9 @@ interface Props {
   checked?: boolean;
 }
 
-export function Row({ title, detail, leading, trailing, checked, onPress }: Props): ReactElement {
+export function Row({ title, detail, excerpt, leading, trailing, checked, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const isChoice = checked !== undefined;
   const content = (
     <>
@@ -27,10 +32,10 @@ export function Row({ title, detail, leading, trailing, checked, onPress }: Prop
       ) : (
         leading
       )}
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
         <Text>{title}</Text>
         {detail ? (
-          <Text kind="small" color="quiet" numberOfLines={2}>
+          <Text kind="small" color="quiet" numberOfLines={excerpt ? 2 : undefined}>
             {detail}
           </Text>
         ) : null}
@@ -59,7 +64,7 @@ export function SwitchRow({
 }: Pick<Props, 'title' | 'detail'> & { value: boolean; onChange: (value: boolean) => void }): ReactElement {
   const colors = useColors();
   // The browser preview colours the thumb of a switch that is on by a prop of its own.
-  const thumb = { thumbColor: colors.page, activeThumbColor: colors.page };
+  const thumb = { thumbColor: colors.thumb, activeThumbColor: colors.thumb };
   const track = { false: colors.outline, true: colors.accent };
   return (
     <Row
@@ -80,7 +85,7 @@ const useStyles = themed(colors => ({
     borderColor: colors.rule,
   },
   wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  words: { flexGrow: 1, flexShrink: 1 },
   box: {
     width: 24,
     height: 24,

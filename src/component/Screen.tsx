@@ -34,7 +34,7 @@ export function Frame({ title, subtitle, root, actions, children }: FrameProps):
       behavior="padding"
       style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <View style={[styles.header, root && styles.rootHeader]}>
+      <View style={[styles.header, root ? styles.rootHeader : styles.ruled]}>
         {!root && <IconButton icon="back" label="Back" onPress={() => navigation?.goBack()} />}
         <View style={layout.fill}>
           {title ? (
@@ -80,7 +80,10 @@ export function Screen({ load, children, ...frame }: FrameProps & { load?: Refre
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, { paddingBottom: bottom + space.xl }]}
+        contentContainerStyle={[
+          styles.content,
+          { paddingTop: frame.root ? space.sm : space.lg, paddingBottom: bottom + space.xl },
+        ]}
         refreshControl={
           load && (
             <RefreshControl
@@ -104,24 +107,22 @@ const useStyles = themed(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    minHeight: minTarget + space.md,
+    minHeight: minTarget + 16,
     paddingHorizontal: space.sm,
   },
+  ruled: { borderBottomWidth: 1, borderColor: colors.rule },
   rootHeader: { paddingLeft: space.lg },
   offline: {
     ...layout.tightRow,
     justifyContent: 'center',
     paddingVertical: space.xs,
     paddingHorizontal: space.lg,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
+    backgroundColor: colors.wash,
   },
   content: {
     flexGrow: 1,
     gap: space.lg,
     paddingHorizontal: space.lg,
-    paddingTop: space.sm,
     width: '100%',
     maxWidth: 640,
     alignSelf: 'center',

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { checkText, textRules } from '../../contract/text';
 import { Button } from '../component/Button';
 import { Field } from '../component/Field';
@@ -8,6 +9,8 @@ import { ErrorText, Text } from '../component/Text';
 import { createGroup } from '../store/groups';
 import { useAppDispatch, useTask } from '../store/hooks';
 import { newId } from '../store/ids';
+
+const styles = StyleSheet.create({ description: { minHeight: 96 } });
 
 export function CreateGroup(): ReactElement {
   const navigation = useNavigation();
@@ -46,7 +49,7 @@ export function CreateGroup(): ReactElement {
         rule={textRules.description}
         label="Description (optional)"
         multiline
-        numberOfLines={3}
+        style={styles.description}
         value={typed.description}
         onChangeText={text => setTyped({ ...typed, description: text })}
         error={description.problem}

@@ -66,7 +66,7 @@ export function JoinGroup(): ReactElement {
   }
   return (
     <Screen title="Join a group">
-      <Text color="quiet">Anyone in the group can give you its 8-character code.</Text>
+      <Text color="quiet">Anyone in the group can give you its code.</Text>
       <Field
         rule={textRules.inviteCode}
         kind="code"

@@ -3,16 +3,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Member } from '../../contract/entities';
 import { Button } from '../component/Button';
+import { shortDay } from '../component/format';
 import { LeaveGroup } from '../component/LeaveGroup';
 import { MemberRow } from '../component/MemberRow';
 import { Pending } from '../component/Notice';
 import { Screen } from '../component/Screen';
-import { ErrorText } from '../component/Text';
+import { ErrorText, Text } from '../component/Text';
 import { leaveGroup, nudge } from '../store/groups';
 import { useAppDispatch, useAppSelector, useGroup, useLoad, useTask, useWatch } from '../store/hooks';
 import { watchGroupDay } from '../store/live';
 import { loadGroup } from '../store/loads';
-import { selectDetails, selectMe } from '../store/selectors';
+import { selectDetails, selectMe, selectToday } from '../store/selectors';
 
 function Nudgeable({
   groupId,
@@ -54,10 +55,12 @@ export function Members({ route }: StaticScreenProps<{ groupId: string }>): Reac
   const group = useGroup(groupId);
   const members = useAppSelector(state => selectDetails(state, groupId)?.members);
   const myId = useAppSelector(selectMe)?.id;
+  const today = useAppSelector(selectToday);
   useWatch(watchGroupDay, groupId, group.day);
 
   return (
     <Screen title="Members" subtitle={group.name} load={load}>
+      {group.day !== today && <Text color="quiet">For {shortDay(group.day)}, the group’s date.</Text>}
       <View>
         {members?.map(member => (
           <Nudgeable key={member.userId} groupId={groupId} member={member} isYou={member.userId === myId} />

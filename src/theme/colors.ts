@@ -13,6 +13,7 @@ const light = {
   flame: '#D9541E',
   flameCore: '#F9C45A',
   danger: '#9E2F24',
+  thumb: '#FFFCF5',
   scrim: 'rgba(24, 21, 17, 0.5)',
 };
 
@@ -32,6 +33,7 @@ const dark: Colors = {
   flame: '#FF9A4D',
   flameCore: '#FFE2A0',
   danger: '#F2A297',
+  thumb: '#FFFCF5',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 

@@ -15,6 +15,8 @@ const PLACEHOLDERS = [
   ['40%', '100%', '88%', '97%', '30%'],
   ['32%', '90%', '70%'],
   ['38%', '100%', '55%'],
+  ['30%', '94%', '100%', '40%'],
+  ['36%', '98%', '75%'],
 ] as const;
 
 interface Props {
@@ -59,5 +61,5 @@ const useStyles = themed(colors => ({
   preview: { ...StyleSheet.absoluteFill, gap: space.md, padding: space.md, overflow: 'hidden' },
   line: { height: 9, borderRadius: 5, backgroundColor: colors.outline, opacity: 0.55 },
   author: { backgroundColor: colors.accent },
-  prompt: { flexGrow: 1, justifyContent: 'center', padding: space.xl },
+  prompt: { flexGrow: 1, justifyContent: 'center', padding: space.lg },
 }));

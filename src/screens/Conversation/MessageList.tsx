@@ -91,6 +91,6 @@ export function MessageList({ groupId, thread, item, load, onOptions }: Props): 
 }
 
 const useStyles = themed(() => ({
-  header: { gap: space.md, padding: space.lg, paddingTop: space.sm },
+  header: { gap: space.md, padding: space.lg, paddingBottom: space.md },
   end: { paddingBottom: space.md },
 }));

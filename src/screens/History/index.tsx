@@ -47,6 +47,7 @@ export function History(): ReactElement {
             <Row
               key={day}
               title={[shortDay(day), items[day]?.reference].filter(Boolean).join(' · ')}
+              excerpt
               detail={responses[day]?.text}
               onPress={() => open(day)}
             />

@@ -47,7 +47,7 @@ export function PasskeyStep({ user }: { user: User }): ReactElement {
   return (
     <>
       <Intro
-        title="Skip the code next time"
+        title="No code next time"
         text="A passkey signs you in with your face, fingerprint or screen lock."
       />
       <ErrorText>{task.error}</ErrorText>

@@ -22,12 +22,19 @@ export function GroupTile({ group, onPress }: { group: Group; onPress: () => voi
           </Text>
         </View>
         <View
-          style={layout.tightRow}
+          style={styles.streak}
           role="img"
           aria-label={`${streak}-day streak${pendingStreak ? ', pending' : ''}`}
         >
-          <Flame lit={streak > 0} />
-          <Text kind="title">{streak}</Text>
+          <View style={layout.tightRow}>
+            <Flame lit={streak > 0} />
+            <Text kind="title">{streak}</Text>
+          </View>
+          {pendingStreak !== null && (
+            <Text kind="small" color="quiet" maxFontSizeMultiplier={1.3}>
+              pending
+            </Text>
+          )}
         </View>
       </View>
       <View style={[styles.marks, memberCount > 20 && styles.crowded]}>
@@ -40,6 +47,7 @@ export function GroupTile({ group, onPress }: { group: Group; onPress: () => voi
 }
 
 const useStyles = themed(colors => ({
+  streak: { alignItems: 'flex-end' },
   marks: { flexDirection: 'row', gap: space.xs },
   crowded: { gap: 1 },
   mark: { flex: 1, height: 4, borderRadius: 2, backgroundColor: colors.rule },

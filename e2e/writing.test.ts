@@ -1,0 +1,187 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { needs } from '../dev/programs.ts';
+import { eventually, worldForSuite } from './support.ts';
+
+describe('writing', needs('chromium'), () => {
+  const world = worldForSuite();
+  const longPress = (person, words) => person.text(words).click({ delay: 800 });
+  const serverThread = async (account, group, day = world.today()) =>
+    (await account.call('GET /groups/:id/days/:day/messages', { id: group.id, day })).messages.map(
+      ({ text }) => text,
+    );
+
+  test('case 13: 1,999 letters and an emoji are accepted, and one more is refused with the text intact', async () => {
+    const account = await world.account('Writer');
+    const person = await world.phone(account);
+    const longest = `${'a'.repeat(1999)}🙏`;
+    await person.tap(/Read and reflect/);
+    await person.type('Your reflection', `${longest}!`);
+    await person.tap('Submit');
+    await person.sees('Reflection can have 2000 characters at most, and has 2001.');
+    assert.equal(await person.field('Your reflection').inputValue(), `${longest}!`);
+    await person.type('Your reflection', longest);
+    await person.tap('Submit');
+    await eventually(async () => assert.equal((await account.call('GET /today')).response?.text, longest));
+  });
+
+  test('case 6: 1,500 typed characters outlive a kill, and midnight', async () => {
+    const person = await world.phone(await world.account('Writer'));
+    const words = 'Amen. '.repeat(250);
+    await person.tap(/Read and reflect/);
+    await person.type('Your reflection', words);
+    await person.saved(words);
+    await person.relaunch();
+    await person.tap(/Continue writing/);
+    assert.equal(await person.field('Your reflection').inputValue(), words);
+
+    await world.goTo('06:00', 1);
+    await person.relaunch();
+    await person.sees('Not sent');
+    await person.tap('Copy');
+    assert.equal(await person.page.evaluate(() => navigator.clipboard.readText()), words);
+    await person.tap('Discard');
+    await person.seesNo('Not sent');
+  });
+
+  test('case 2: away at 23:50 and back at 07:00, there is a new item and Nudge works again', async () => {
+    const { people } = await world.circle(2);
+    await world.goTo('23:50');
+    const person = await world.phone(people[0]);
+    await person.respond('Late at night');
+    await person.tap('Back', /^Tuesday Circle/, /^Members/, 'Nudge Second');
+    await person.sees('Nudged');
+    await person.background();
+    await person.airplaneMode(true);
+    await world.goTo('07:00', 1);
+    await person.resume();
+    assert.ok(await person.button('Nudge Second').isEnabled());
+    await person.tap('Back', 'Back');
+    await person.sees(world.stack.ctx.plan(world.today()).title);
+    await person.sees('Not started');
+    await person.sees('1-day streak');
+  });
+
+  test('an editor that stays open across midnight still counts for its day', async () => {
+    const { people, group } = await world.circle(1);
+    await world.goTo('23:58');
+    const day = world.today();
+    const person = await world.phone(people[0]);
+    await person.tap(/Read and reflect/);
+    await person.type('Your reflection', 'Just in time');
+    await person.page.getByRole('checkbox', { name: 'Tuesday Circle' }).check();
+    await world.goTo('00:03', 1);
+    await person.resume();
+    await person.tap('Submit');
+    await eventually(async () =>
+      assert.deepEqual(await serverThread(people[0], group, day), ['Just in time']),
+    );
+    const today = await people[0].call('GET /today');
+    assert.deepEqual([today.personalStreak, today.groups[0].streak, today.response], [1, 1, null]);
+  });
+
+  test('two days with no network are read, answered and counted once it returns', async () => {
+    const { people, group } = await world.circle(2);
+    const person = await world.phone(people[0]);
+    await person.saved('pastDays');
+    await person.airplaneMode(true);
+    const days = [];
+    for (const words of ['First day away', 'Second day away']) {
+      await world.goTo('09:00', 1);
+      days.push(world.today());
+      await person.relaunch();
+      await person.sees(world.stack.ctx.plan(world.today()).title);
+      await person.tap(/Read and reflect/);
+      await person.type('Your reflection', words);
+      await person.page.getByRole('checkbox', { name: 'Tuesday Circle' }).check();
+      await person.tap('Submit', /^Discuss with/);
+      await person.type('Reply', `More on the ${words}`);
+      await person.tap('Send');
+      await person.saved('POST /messages');
+      await person.saved(`More on the ${words}`);
+    }
+    await world.goTo('09:00', 1);
+    await person.relaunch();
+    await person.sees('2-day streak');
+    await person.airplaneMode(false);
+    await person.page.getByRole('img', { name: '2-day streak', exact: true }).waitFor();
+    assert.deepEqual(await serverThread(people[0], group, days[1]), [
+      'Second day away',
+      'More on the Second day away',
+    ]);
+  });
+
+  test('a long press edits or deletes one’s own reply, and deleting a reflection locks the thread', async () => {
+    const { people, group } = await world.circle(2);
+    for (const [index, each] of people.entries()) await each.share(`Reflection ${index}`, group);
+    await people[0].reply('A frist try', group);
+    const person = await world.phone(people[0]);
+    await person.tap(/^Tuesday Circle/, 'Discuss today');
+
+    await longPress(person, 'A frist try');
+    await person.tap('Edit');
+    await person.type('Reply', '<b>A first try</b>');
+    await person.tap('Save');
+    await person.sees(/edited$/);
+    await longPress(person, '<b>A first try</b>');
+    await person.tap('Delete', 'Delete reply');
+    await person.sees('Deleted message');
+
+    await longPress(person, 'Reflection 0');
+    await person.tap('Edit');
+    await person.type('Your reflection', 'Reflection 0, revised');
+    await person.tap('Save changes', /^Discuss with/);
+    await person.seesNo('Sending');
+    assert.deepEqual(await serverThread(people[1], group), ['Reflection 0, revised', 'Reflection 1', '']);
+
+    await longPress(person, 'Reflection 0, revised');
+    await person.tap('Delete', 'Delete reflection');
+    await person.sees('Add your reflection to join');
+    await eventually(async () =>
+      assert.deepEqual(await serverThread(people[1], group), ['', 'Reflection 1', '']),
+    );
+    assert.equal((await people[0].call('GET /today')).response.text, 'Reflection 0, revised');
+  });
+
+  test('a private response can be shared from the locked thread, and deleted', async () => {
+    const { people, group } = await world.circle(2);
+    await people[1].share('Waiting for you', group);
+    const person = await world.phone(people[0]);
+    await person.respond('Private at first');
+    await person.sees('Only you can read it');
+    await person.tap(
+      'Back',
+      /^Tuesday Circle/,
+      'Discuss today',
+      'Share your reflection',
+      'Save changes',
+      /^Discuss with/,
+    );
+    await person.sees('Waiting for you');
+    await person.tap('Read the passage', 'Delete', 'Delete reflection');
+    await person.field('Your reflection').waitFor();
+    await eventually(async () =>
+      assert.deepEqual(await serverThread(people[1], group), ['Waiting for you', '']),
+    );
+  });
+
+  test('a second response from another phone is kept as "Not sent", and overwrites nothing', async () => {
+    const account = await world.account('Writer');
+    const person = await world.phone(account);
+    await person.airplaneMode(true);
+    await person.respond('From the phone that was offline');
+    await account.share('From the other phone');
+    await person.airplaneMode(false);
+    await person.tap('Back');
+    await person.sees(/There is already a reflection for that day/);
+    await person.sees('From the phone that was offline');
+    assert.equal((await account.call('GET /today')).response.text, 'From the other phone');
+  });
+
+  test('a date without an item says that the reading is on its way', async () => {
+    await world.stack.withhold(world.today());
+    const person = await world.phone(await world.account('Reader'));
+    await person.sees('Today’s reading is on its way');
+    assert.equal(await person.text('Read and reflect').count(), 0);
+  });
+});
