@@ -1,4 +1,5 @@
 // `npm run stack`: the local stack without a screen, steered through a control port.
+// The script starts it with `exec`, since a shell in between would swallow SIGTERM.
 import { parseArgs } from 'node:util';
 import closeWithGrace from 'close-with-grace';
 import Fastify from 'fastify';
@@ -15,15 +16,11 @@ if (!instant.safeParse(values.now).success) {
 }
 const starting = startStack({ now: values.now });
 const control = Fastify({ forceCloseConnections: true });
-const { close } = closeWithGrace({ delay: 15_000, logger: false }, async ({ err }) => {
-  clearInterval(orphanWatch);
+closeWithGrace({ delay: 15_000, logger: false }, async ({ err }) => {
   if (err) console.error(err);
   await control.close();
   await (await starting).stop();
 });
-// npm passes SIGTERM only to the shell that it runs us in, and some shells die without passing it on.
-const parent = process.ppid;
-const orphanWatch = setInterval(() => process.env.npm_command && process.ppid !== parent && close(), 100);
 const stack = await starting;
 
 control.setErrorHandler<Error & { status?: number; code?: string }>((error, _request, reply) =>

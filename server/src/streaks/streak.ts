@@ -1,4 +1,5 @@
 import type { Day } from '../../../contract/days.ts';
+import { sharesNeeded } from '../../../contract/streak.ts';
 
 export interface Streak {
   streak: number;
@@ -20,7 +21,7 @@ export function streakAfter(days: { day: Day; counted: boolean }[], from: Streak
 }
 
 export const qualifies = (shares: number, members: number): boolean =>
-  members > 0 && shares >= Math.ceil(members / 2);
+  members > 0 && shares >= sharesNeeded(members);
 
 export const pendingStreak = (group: {
   streak: number;
