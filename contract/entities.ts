@@ -4,7 +4,10 @@ import { z } from 'zod';
 export const id = z.guid('must be a UUID').toLowerCase();
 export const day = z.iso.date('must be a date, YYYY-MM-DD').regex(/^2/, 'must be in this millennium');
 export const instant = z.iso.datetime({ offset: true, error: 'must be an ISO 8601 time' });
-export const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:MM');
+export const clockTime = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:MM')
+  .describe('HH:MM');
 const count = z.int();
 const role = z.enum(['leader', 'member']);
 

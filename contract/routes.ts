@@ -35,7 +35,11 @@ function isNamedZone(zone: string): boolean {
   }
 }
 
-const timeZone = z.string().trim().refine(isNamedZone, 'must be an IANA time zone, such as America/Chicago');
+const timeZone = z
+  .string()
+  .trim()
+  .refine(isNamedZone, 'must be an IANA time zone, such as America/Chicago')
+  .describe('an IANA name');
 const token = z.string().regex(/^[\x20-\x7e]{1,1024}$/, 'must be 1 to 1024 ASCII characters');
 const email = text(textRules.email);
 const inviteCode = { code: text(textRules.inviteCode) };
@@ -146,7 +150,12 @@ export const signedInRoutes = {
   ),
   'GET /responses': route(
     'One month of the caller’s responses, with their items.',
-    { month: z.string().regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'must be YYYY-MM') },
+    {
+      month: z
+        .string()
+        .regex(/^2\d{3}-(0[1-9]|1[0-2])$/, 'must be YYYY-MM')
+        .describe('YYYY-MM'),
+    },
     z.object({ responses: z.array(response), items: z.array(studyItem) }),
   ),
   'POST /groups': route(
@@ -187,7 +196,11 @@ export const signedInRoutes = {
   ),
   'PATCH /groups/:id': route(
     'Renames a group or sets its reminder hour.',
-    { id, name: text(textRules.groupName).optional(), reminderHour: z.int().min(0).max(23).optional() },
+    {
+      id,
+      name: text(textRules.groupName).optional(),
+      reminderHour: z.int().min(0).max(23).describe('0 to 23').optional(),
+    },
     group,
     'not_member',
     'leader_only',

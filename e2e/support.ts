@@ -166,7 +166,7 @@ export async function startWorld(now = '2030-06-10T13:00:00Z') {
     },
 
     /** A fresh install, at Sign-in. */
-    async install(email = `reader${++accounts}@example.org`, options = {}) {
+    async install(email = `reader${++accounts}@example.org`, { realClock = false, ...options } = {}) {
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         timezoneId: ZONE,
@@ -175,7 +175,7 @@ export async function startWorld(now = '2030-06-10T13:00:00Z') {
         ...options,
       });
       context.setDefaultTimeout(20_000);
-      await context.clock.setSystemTime(stack.ctx.now());
+      if (!realClock) await context.clock.setSystemTime(stack.ctx.now());
       const page = await context.newPage();
       page.on('pageerror', error => crashes.push(error));
       await page.goto(preview.url);

@@ -8,14 +8,12 @@
     <link rel="icon" href="data:," />
     <style>
       body {
-        margin: 0;
-        height: 100dvh;
-        display: grid;
-        place-items: center;
         background: light-dark(#d8cfbc, #0b0a08);
       }
       #root,
       [aria-modal] {
+        position: fixed;
+        inset: 0;
         display: flex;
         width: min(100vw, 390px);
         height: min(100dvh, 844px);

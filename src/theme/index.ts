@@ -31,6 +31,6 @@ export const layout = StyleSheet.create({
   centered: { alignItems: 'center', gap: space.md },
   shrink: { flexShrink: 1 },
   grow: { flexGrow: 1 },
-  third: { flexGrow: 1, minWidth: '30%' },
+  third: { flexGrow: 1, flexBasis: '30%' },
   pressed: { opacity: 0.6 },
 });
