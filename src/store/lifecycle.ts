@@ -49,18 +49,22 @@ export const watchSignedIn = (): Thunk<() => void> => (dispatch, getState, runti
     );
   }
 
+  function enterForeground(): void {
+    // The date first, so that no screen takes yesterday for today.
+    dispatch(tick());
+    dispatch(statusChanged({ inForeground: true }));
+  }
+
   const appState = AppState.addEventListener('change', state => {
     if (state === 'background') {
       dispatch(statusChanged({ inForeground: false }));
       runtime.save().catch(() => {});
     } else if (state === 'active') {
-      // The date first, so that no screen takes yesterday for today.
-      dispatch(tick());
-      dispatch(statusChanged({ inForeground: true }));
+      enterForeground();
       catchUp();
     }
   });
-  dispatch(tick());
+  enterForeground();
   everyMinute();
   void dispatch(sendOutbox());
   const stops = [

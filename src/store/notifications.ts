@@ -21,9 +21,13 @@ async function release(): Promise<void> {
   await updateSession({ hasPushToken: false, pushTokenIsStale: false });
 }
 
+/** Called before the session ends, since Sign-in starts the release as soon as it shows. */
+export function keepTokenForRelease(idToken: string | null): void {
+  partingToken = getSession().hasPushToken ? idToken : null;
+}
+
 /** Stops the pushes of whoever signed out. It is repeated on each reconnection until it succeeds. */
-export async function releaseStalePush(idToken?: string | null): Promise<void> {
-  partingToken = idToken ?? partingToken;
+export async function releaseStalePush(): Promise<void> {
   if (getSession().pushTokenIsStale) await (releasing ??= release().finally(() => (releasing = undefined)));
 }
 

@@ -10,7 +10,7 @@ import { drafted, queued, refused, sent, withdrawn, type Change, type Write } fr
 const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 30_000;
 
-/** Resolves once the write is on disk. If it cannot be saved, the draft is put back. */
+/** Resolves once the write is on disk. If it cannot be saved, the draft is put back before what was typed since. */
 export const enqueue =
   (change: Change, draftKey?: string): Thunk =>
   async (dispatch, getState, runtime) => {
@@ -20,10 +20,14 @@ export const enqueue =
     dispatch(queued({ write, draftKey }));
     try {
       await runtime.save();
-    } catch {
+    } catch (error) {
       dispatch(withdrawn(write.key));
-      if (draft) dispatch(drafted({ key: draftKey, draft }));
-      throw new Problem('device', 'This couldn’t be saved on your phone. Free some space and try again.');
+      if (draft) {
+        const since = getState().writing.drafts[draftKey];
+        const text = since ? `${draft.text}\n${since.text}` : draft.text;
+        dispatch(drafted({ key: draftKey, draft: { ...draft, text } }));
+      }
+      throw error;
     } finally {
       runtime.unsaved.delete(write.key);
       void dispatch(sendOutbox());
@@ -63,10 +67,12 @@ export const sendOutbox = (): Thunk => async (dispatch, getState, runtime) => {
     let hurried = false;
     runtime.hurry = () => (hurried = true);
     try {
+      // The write before must be off the disk's queue, or a restart would replay it after this one.
+      await runtime.save();
       await dispatch(settle(write));
       failures = 0;
       countsChanged ||= write.route !== 'POST /messages';
-      // Otherwise a restart could replay this write after the ones behind it.
+      // The cache is saved at leisure, and until then the disk would hold this write nowhere.
       await runtime.save();
     } catch (error) {
       if (!(error instanceof Problem)) reportError(error);

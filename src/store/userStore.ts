@@ -1,8 +1,10 @@
 import { combineReducers, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
+import { Problem } from './api';
 import { bounds } from './cache/bounds';
 import type { Cache } from './cache/shape';
 import { cacheReducer } from './cache/slice';
+import { reportError } from './device/diagnostics';
 import { storedRecord } from './device/storage';
 import { status } from './status';
 import { writing } from './writing';
@@ -19,7 +21,9 @@ export interface State {
 /** What one signed-in user's thunks share. */
 export interface Runtime {
   userId: string;
+  /** The session is over, so nothing more is sent. */
   closed: boolean;
+  ending?: Promise<void>;
   /** Counts the changes that the server has answered, so that a load can tell it was overtaken. */
   changes: number;
   /** Keys of writes that are not yet known to be on disk, and so may not be sent. */
@@ -31,15 +35,17 @@ export interface Runtime {
   registeredToken?: string;
   /** Rejects unless the outbox and the drafts are on disk. */
   save: () => Promise<void>;
-  /** The cache always leaves the phone. The unsent words do only if `eraseWriting`. */
-  close: (options: { eraseWriting: boolean }) => Promise<void>;
+  /** The cache always leaves the phone. The unsent words do only if `writing`. */
+  erase: (options: { writing: boolean }) => Promise<void>;
+  /** Saves for the last time, and lets go of the user's records. */
+  release: () => Promise<void>;
 }
 
 export type Thunk<Result = Promise<void>> = ThunkAction<Result, State, Runtime, UnknownAction>;
 
 /** Each user has a store and records of their own, so nothing can cross to the next who signs in. */
-export async function openUserStore(userId: string) {
-  const cacheRecord = storedRecord(`cache/${userId}`, 3);
+async function createUserStore(userId: string) {
+  const cacheRecord = storedRecord(`cache/${userId}`, { replaceable: true });
   const writingRecord = storedRecord(`writing/${userId}`);
   // Without `timeout: 0`, redux-persist takes a slow read for an empty one.
   const reducer = combineReducers({
@@ -69,12 +75,17 @@ export async function openUserStore(userId: string) {
     unsaved: new Set(),
     async save() {
       await persistor.flush();
-      await writingRecord.confirm();
+      await writingRecord.confirm().catch(() => {
+        throw new Problem('device', 'This couldn’t be saved on your phone. Free some space and try again.');
+      });
     },
-    async close({ eraseWriting }) {
-      runtime.closed = true;
+    async erase(options) {
+      await Promise.all([cacheRecord.erase(), options.writing && writingRecord.erase()]).catch(reportError);
+    },
+    async release() {
       await runtime.save().catch(() => {});
-      await Promise.all([cacheRecord.close(true), writingRecord.close(eraseWriting)]);
+      writingRecord.close();
+      openStores.delete(userId);
     },
   };
   const store = configureStore({
@@ -87,4 +98,12 @@ export async function openUserStore(userId: string) {
   return store;
 }
 
-export type UserStore = Awaited<ReturnType<typeof openUserStore>>;
+export type UserStore = Awaited<ReturnType<typeof createUserStore>>;
+
+const openStores = new Map<string, Promise<UserStore>>();
+
+/** Android can rebuild the screens in a running process, and two stores would overwrite each other's words. */
+export function openUserStore(userId: string): Promise<UserStore> {
+  if (!openStores.has(userId)) openStores.set(userId, createUserStore(userId));
+  return openStores.get(userId)!;
+}

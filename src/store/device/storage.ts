@@ -1,53 +1,84 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Storage } from 'redux-persist';
+import { reportError } from './diagnostics';
 
 const disk = createAsyncStorage('study');
 const READ_PAUSE_MS = 500;
+const REPLACEABLE_READ_TRIES = 3;
+/** Android writes a row of over 2 MB, but can never read it back. */
+const MAX_ROW_BYTES = 2_000_000;
+
+/** No less than the text takes in UTF-8. */
+export const byteLength = (text: string): number => text.length + 2 * text.replace(/[ -~]+/g, '').length;
+
+/** redux-persist stores an object whose every field is JSON of its own. */
+function canBeParsed(stored: string): boolean {
+  try {
+    Object.values<string>(JSON.parse(stored)).forEach(field => JSON.parse(field));
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 export interface StoredRecord extends Storage {
   /** Rejects unless the newest value is on disk; redux-persist itself hides a failed write. */
   confirm: () => Promise<void>;
-  /** Takes no more writes, and with `erase` removes what it holds. */
-  close: (erase: boolean) => Promise<void>;
+  /** Takes no more writes. */
+  close: () => void;
+  /** Closes it, and removes what it holds and what was set aside. */
+  erase: () => Promise<void>;
 }
 
 /**
  * One key on disk, as storage for redux-persist. That library writes an empty state over a record
- * that it failed to read, so a read is repeated, `readTries` times, before it counts as empty.
+ * that it failed to read or parse. So unless the record is `replaceable`, a read is repeated until
+ * it succeeds, and a damaged value is first copied aside.
  */
-export function storedRecord(key: string, readTries = Infinity): StoredRecord {
+export function storedRecord(key: string, { replaceable = false } = {}): StoredRecord {
   let newest = '';
   let written = Promise.resolve();
   let closed = false;
 
-  async function read(triesLeft: number): Promise<string | null> {
+  async function read(tries = 1): Promise<string | null> {
     try {
-      return await disk.getItem(key);
+      const stored = await disk.getItem(key);
+      if (!stored || replaceable || canBeParsed(stored)) return stored;
+      await disk.setItem(`${key}/damaged/${Date.now()}`, stored);
+      reportError(new SyntaxError('A stored record is damaged'));
+      return null;
     } catch {
-      if (triesLeft <= 1) return null;
+      if (replaceable && tries >= REPLACEABLE_READ_TRIES) return null;
       await new Promise<void>(resolve => setTimeout(resolve, READ_PAUSE_MS));
-      return read(triesLeft - 1);
+      return read(tries + 1);
     }
   }
 
-  /** One at a time, so that an older value cannot land last. */
-  function afterLastWrite(write: () => Promise<void>): Promise<void> {
-    return (written = written.then(write, write));
+  async function write(): Promise<void> {
+    if (byteLength(newest) > MAX_ROW_BYTES) throw new RangeError('The record is too long to read back');
+    await disk.setItem(key, newest);
   }
-  const writeNewest = (): Promise<void> =>
-    closed ? Promise.resolve() : afterLastWrite(() => disk.setItem(key, newest));
+
+  async function remove(): Promise<void> {
+    await disk.removeMany((await disk.getAllKeys()).filter(each => `${each}/`.startsWith(`${key}/`)));
+  }
+
+  /** One at a time, so that an older value cannot land last. */
+  const inTurn = (change: () => Promise<void>): Promise<void> => (written = written.then(change, change));
+  const writeNewest = (): Promise<void> => (closed ? Promise.resolve() : inTurn(write));
 
   return {
-    getItem: () => read(readTries),
+    getItem: () => read(),
     setItem(_key: string, value: string) {
       newest = value;
       return writeNewest();
     },
-    removeItem: () => disk.removeItem(key),
+    removeItem: remove,
     confirm: () => written.catch(writeNewest),
-    close(erase) {
+    close: () => void (closed = true),
+    erase() {
       closed = true;
-      return afterLastWrite(async () => (erase ? disk.removeItem(key) : undefined));
+      return inTurn(remove);
     },
   };
 }
