@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Camera, useCameraDevice, useCameraPermission, useCodeScanner } from 'react-native-vision-camera';
+import { codeInInvite } from '../../contract/invite';
 import { radius, themed } from '../theme';
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -18,7 +19,11 @@ export function Scanner({ onScan }: ScannerProps): ReactElement {
   const [failed, setFailed] = useState(false);
   const codeScanner = useCodeScanner({
     codeTypes: ['qr'],
-    onCodeScanned: ([code]) => code?.value && onScan(code.value),
+    onCodeScanned(codes) {
+      // A poster can carry other codes beside ours.
+      const values = codes.flatMap(code => code.value || []);
+      if (values.length) onScan(values.find(codeInInvite) ?? values[0]);
+    },
   });
 
   useEffect(() => {
