@@ -1,4 +1,5 @@
-#!/usr/bin/env node
+#!/usr/bin/env -S node --max-semi-space-size=16 --heap-growing-percent=40
+// Given memory to spare, V8 lets garbage double the process's size. Those flags make it collect sooner.
 import closeWithGrace from 'close-with-grace';
 import { cert, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
