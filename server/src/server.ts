@@ -3,7 +3,8 @@ import type { Context } from './context.ts';
 import { migrate } from './database/migrate.ts';
 import { buildApp } from './http/app.ts';
 import { startSweeps } from './jobs/sweeps.ts';
-import { createQueues, startWorkers } from './jobs/workers.ts';
+import { startWorkers } from './jobs/workers.ts';
+import { startMirrorWorker } from './mirror/worker.ts';
 
 export interface ListenOptions {
   host: string;
@@ -23,11 +24,11 @@ export async function startServer(
   ctx: Context,
   { host, port, trustedProxies }: ListenOptions,
 ): Promise<Server> {
-  await createQueues(ctx);
   await migrate(ctx.db);
-  const wakeMirror = await startWorkers(ctx);
+  await startWorkers(ctx);
   const sweeps = await startSweeps(ctx);
-  const app = buildApp(ctx, { trustedProxies, afterWrite: wakeMirror });
+  const mirror = startMirrorWorker(ctx);
+  const app = buildApp(ctx, { trustedProxies, afterWrite: mirror.wake });
   let stopping = false;
   // Kept alive, the connection of a request in hand would hold up the stop for over a minute.
   app.addHook('onSend', (_request, reply, _payload, done) => {
@@ -40,12 +41,12 @@ export async function startServer(
     port: (app.server.address() as AddressInfo).port,
     async catchUp() {
       await sweeps.run();
-      await ctx.jobs.drain();
+      await Promise.all([mirror.wake(), ctx.jobs.drain()]);
     },
     async stop() {
       stopping = true;
       await Promise.all([app.close(), sweeps.stop()]);
-      await ctx.jobs.stop({ timeout: 10_000 });
+      await Promise.all([mirror.stop(), ctx.jobs.stop({ timeout: 10_000 })]);
       await Promise.all([ctx.db.destroy(), ctx.firestore?.terminate()]);
     },
   };

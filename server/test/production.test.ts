@@ -5,7 +5,7 @@ import { once } from 'node:events';
 import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { Agent, request } from 'node:http';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { after, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
@@ -43,10 +43,17 @@ const required = {
   TRUSTED_PROXIES: 'none',
 };
 
-const start = (main, changes) =>
-  launch(process.execPath, [main], {
+const start = ([program, ...args], changes) =>
+  launch(program, args, {
     cwd: folder,
-    env: { ...required, HOST: LOOPBACK, PORT: '0', METADATA_SERVER_DETECTION: 'none', ...changes },
+    env: {
+      ...required,
+      PATH: dirname(process.execPath),
+      HOST: LOOPBACK,
+      PORT: '0',
+      METADATA_SERVER_DETECTION: 'none',
+      ...changes,
+    },
   });
 
 test('each missing or blank setting is named', () => {
@@ -74,7 +81,7 @@ for (const [cause, changes, message] of [
   ['a database that does not answer', {}, /ECONNREFUSED/],
 ]) {
   test(`the server refuses to start with ${cause}, and says so`, async () => {
-    const { errors, closed } = start(join(ROOT, 'server/src/main.ts'), changes);
+    const { errors, closed } = start([process.execPath, join(ROOT, 'server/src/main.ts')], changes);
     assert.match(await errors, message);
     assert.equal(await closed, 1);
   });
@@ -105,7 +112,7 @@ test(
     );
 
     const [postgres, mailbox] = await Promise.all([startPostgres(), startMailbox()]);
-    const server = start(join(folder, 'node_modules/.bin/scripture-study-server'), {
+    const server = start([join(folder, 'node_modules/.bin/scripture-study-server')], {
       DATABASE_URL: postgres.url,
       SMTP_URL: `smtp://${LOOPBACK}:${mailbox.port}`,
     });

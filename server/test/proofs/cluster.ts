@@ -134,7 +134,9 @@ export async function startCluster({ mirror = false } = {}) {
 
     jobsDone: () =>
       until('the jobs are done', async () => {
-        return !(await query`select from pgboss.job where state < 'completed' limit 1`).length;
+        const waiting =
+          await query`select from mirror_jobs union all select from pgboss.job where state < 'completed' limit 1`;
+        return !waiting.length;
       }),
 
     async stop() {

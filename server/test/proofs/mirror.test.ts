@@ -3,11 +3,13 @@ import { after, afterEach, before, describe, test } from 'node:test';
 import { utcDay } from '../../../contract/days.ts';
 import { mirrorPaths } from '../../../contract/mirror.ts';
 import { needs } from '../../../dev/programs.ts';
+import { transaction } from '../../src/context.ts';
 import { copyToMirror } from '../../src/mirror/mirror.ts';
 import { groupOf, reply, respond } from '../support.ts';
-import { assertMirrorEqualsDatabase, START, startCluster, times } from './cluster.ts';
+import { assertMirrorEqualsDatabase, START, startCluster, times, until } from './cluster.ts';
 
 const day = utcDay(START);
+const copy = (ctx, jobs) => transaction(ctx, tx => copyToMirror(tx, jobs));
 
 describe('the mirror under two servers', needs('postgres', 'firestore'), () => {
   let cluster, servers;
@@ -33,7 +35,7 @@ describe('the mirror under two servers', needs('postgres', 'firestore'), () => {
       const commit = real.commit.bind(real);
       return Object.assign(real, { commit: () => around(commit) });
     }
-    return copyToMirror({ ...ctx, firestore: Object.assign(Object.create(ctx.firestore), { batch }) }, jobs);
+    return copy({ ...ctx, firestore: Object.assign(Object.create(ctx.firestore), { batch }) }, jobs);
   }
 
   /** Starts a copy that gives up on its commit, and gives the function that delivers that commit late. */
@@ -102,7 +104,7 @@ describe('the mirror under two servers', needs('postgres', 'firestore'), () => {
     await cluster.jobsDone();
     await deliver();
     assert.equal((await read(pathOf(message))).text, '');
-    await copyToMirror(servers[1].ctx, [jobFor(message)]);
+    await copy(servers[1].ctx, [jobFor(message)]);
     assert.equal((await read(pathOf(message))).text, '');
   });
 
@@ -116,6 +118,28 @@ describe('the mirror under two servers', needs('postgres', 'firestore'), () => {
     const slowly = commit => new Promise(resolve => setTimeout(resolve, 300)).then(commit);
     await copyWith([jobFor(message)], slowly).finally(() => (waiting = false));
     await chatter;
+  });
+
+  test('a copy that fails keeps its job, and newer jobs go ahead of it', async t => {
+    const [stuck, other] = await times(2, conversation);
+    for (const { ctx } of servers) {
+      const getAll = ctx.firestore.getAll.bind(ctx.firestore);
+      t.mock.method(ctx.firestore, 'getAll', (...groups) =>
+        groups.some(({ id }) => id === stuck.id) ? Promise.reject(new Error('Refused')) : getAll(...groups),
+      );
+    }
+    const kept = await reply(stuck.leader, stuck.id, day);
+    await until('the copy fails', () => cluster.reports.length);
+    await until('a newer message is copied', async () => {
+      const message = await reply(other.leader, other.id, day);
+      await Promise.all(servers.map(server => server.catchUp()));
+      return read(pathOf(message));
+    });
+    assert.equal(await read(pathOf(kept)), undefined);
+
+    t.mock.restoreAll();
+    await cluster.jobsDone();
+    assert.deepEqual(new Set(cluster.reports.splice(0)), new Set(['mirror job: Refused']));
   });
 
   test('busy groups are copied without a failed job', async () => {
