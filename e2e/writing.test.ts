@@ -165,6 +165,20 @@ describe('writing', needs('chromium'), () => {
     );
   });
 
+  test('opening the editor and leaving it untouched changes nothing and leaves no draft', async () => {
+    const { people } = await world.circle(2);
+    await people[0].share('Kept private');
+    const person = await world.phone(people[0]);
+    await person.tap(/^Tuesday Circle/, 'Discuss today', 'Share your reflection', 'Back', 'Read the passage');
+    await person.sees('Only you can read it');
+    await person.tap('Edit');
+    await world.goTo('08:00', 1);
+    await person.saved('response/');
+    await person.relaunch();
+    await person.sees('Not started');
+    assert.equal(await person.text('Not sent').count(), 0);
+  });
+
   test('a second response from another phone is kept as "Not sent", and overwrites nothing', async () => {
     const account = await world.account('Writer');
     const person = await world.phone(account);

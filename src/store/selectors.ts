@@ -4,7 +4,7 @@ import type { Group, StudyItem, User } from '../../contract/entities';
 import { applyWrite } from './cache/apply';
 import type { Cache, GroupDetails, ShownResponse } from './cache/shape';
 import type { State } from './userStore';
-import type { Write } from './writing';
+import type { Draft, Write } from './writing';
 
 /** The cache as it will be once the outbox is sent. Screens read only this. */
 export const selectShown = createSelector(
@@ -41,6 +41,18 @@ export function selectPersonalStreak(state: State): number {
   return count;
 }
 
+/** The drafts that hold words which are saved nowhere else, by key. */
+export const selectUnsavedDrafts = createSelector(
+  [(state: State) => state.writing.drafts, (state: State) => selectShown(state).responses],
+  (drafts, responses) =>
+    Object.fromEntries(
+      Object.entries(drafts).filter((entry): entry is [string, Draft] => {
+        const { text = '', day = '', groupId } = entry[1] ?? {};
+        return text.trim() !== '' && (Boolean(groupId) || text.trim() !== responses[day]?.text);
+      }),
+    ),
+);
+
 export interface NotSent {
   key: string;
   day: Day;
@@ -62,7 +74,7 @@ const WHAT: Record<Write['route'], string> = {
 export const selectNotSent = createSelector(
   [
     (state: State) => state.writing.refused,
-    (state: State) => state.writing.drafts,
+    selectUnsavedDrafts,
     (state: State) => (state.cache.streak ? state.cache.groups : null),
     selectToday,
   ],
@@ -74,9 +86,7 @@ export const selectNotSent = createSelector(
       what: WHAT[route],
       text: 'text' in input ? input.text : undefined,
     })),
-    ...Object.entries(drafts).flatMap(([key, draft]) => {
-      if (!draft?.text.trim()) return [];
-      const { day, text, groupId } = draft;
+    ...Object.entries(drafts).flatMap(([key, { day, text, groupId }]) => {
       const groupLost = groupId && groups?.every(group => group.id !== groupId);
       if (day >= today && !groupLost) return [];
       const reason = groupLost ? 'You’re no longer in that group.' : 'That day has ended.';
@@ -86,7 +96,7 @@ export const selectNotSent = createSelector(
 );
 
 /** How many writes and drafts signing out would throw away. */
-export const selectUnsentCount = ({ writing: { outbox, refused, drafts } }: State): number =>
-  outbox.filter(write => !('timeZone' in write.input)).length +
-  refused.length +
-  Object.values(drafts).filter(draft => draft?.text.trim()).length;
+export const selectUnsentCount = (state: State): number =>
+  state.writing.outbox.filter(write => !('timeZone' in write.input)).length +
+  state.writing.refused.length +
+  Object.keys(selectUnsavedDrafts(state)).length;

@@ -7,9 +7,9 @@ import { newId } from './ids';
 import { inBackground } from './loads';
 import { askForPushOnce } from './notifications';
 import { enqueue } from './outbox';
-import { selectResponse } from './selectors';
+import { selectResponse, selectUnsavedDrafts } from './selectors';
 import type { Thunk } from './userStore';
-import { drafted, draftKeys } from './writing';
+import { discarded, drafted, draftKeys } from './writing';
 
 /** Now, or the date's last moment for an editor that stayed open across midnight. */
 const writtenAtFor =
@@ -30,6 +30,14 @@ export const startEditingResponse =
       drafts[key] ?? selectResponse(getState(), day) ?? {};
     const readers = groupId ? [...new Set([...sharedGroupIds, groupId])] : sharedGroupIds;
     dispatch(drafted({ key, draft: { day, text, sharedGroupIds: readers } }));
+  };
+
+/** Leaving an editor in which nothing was typed leaves no draft behind. */
+export const stopEditingResponse =
+  (day: Day): Thunk<void> =>
+  (dispatch, getState) => {
+    const key = draftKeys.response(day);
+    if (!(key in selectUnsavedDrafts(getState()))) dispatch(discarded(key));
   };
 
 export const saveResponse =

@@ -6,19 +6,19 @@ import { Button } from '../../component/Button';
 import { Field } from '../../component/Field';
 import { Row } from '../../component/Row';
 import { Status } from '../../component/Status';
+import type { Task } from '../../component/task';
 import { Text } from '../../component/Text';
 import { useDiscardQuestion } from '../../component/useDiscardQuestion';
 import type { ShownResponse } from '../../store/cache/shape';
-import { useAppDispatch, useAppSelector, useTask, valid } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, valid } from '../../store/hooks';
 import { selectGroups } from '../../store/selectors';
 import { saveResponse } from '../../store/writes';
 import { discarded, drafted, draftKeys, type Draft } from '../../store/writing';
 import { layout, themed } from '../../theme';
 
-export function Editor({ day, saved }: { day: Day; saved?: ShownResponse }): ReactElement {
+export function Editor({ day, saved, task }: { day: Day; saved?: ShownResponse; task: Task }): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const task = useTask();
   const key = draftKeys.response(day);
   const draft = useAppSelector(state => state.writing.drafts[key]);
   const lastSharedIds = useAppSelector(state => state.writing.lastSharedIds);

@@ -5,9 +5,10 @@ import { Button } from '../../component/Button';
 import { Card } from '../../component/Card';
 import { Confirm } from '../../component/Sheet';
 import { Sending, Status } from '../../component/Status';
-import { SectionTitle, Text } from '../../component/Text';
+import type { Task } from '../../component/task';
+import { ErrorText, SectionTitle, Text } from '../../component/Text';
 import type { ShownResponse } from '../../store/cache/shape';
-import { useAppDispatch, useAppSelector, useTask } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectGroups } from '../../store/selectors';
 import { deleteResponse, startEditingResponse } from '../../store/writes';
 import { layout } from '../../theme';
@@ -15,14 +16,15 @@ import { layout } from '../../theme';
 export function SavedResponse({
   response,
   isOpen,
+  task,
 }: {
   response: ShownResponse;
   isOpen: boolean;
+  task: Task;
 }): ReactElement {
   const { id, day, text, sharedGroupIds, sending } = response;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const task = useTask();
   const [deleting, setDeleting] = useState(false);
   const sharedWith = useAppSelector(selectGroups).filter(group => sharedGroupIds.includes(group.id));
   const readers = sharedWith.map(group => group.name).join(', ') || 'a group you were in';
@@ -50,6 +52,7 @@ export function SavedResponse({
           label={sharedGroupIds.length ? `Shared with ${readers}` : 'Only you can read it'}
         />
       </Card>
+      {!deleting && <ErrorText>{task.error}</ErrorText>}
       {sharedWith.map((group, index) => (
         <Button
           key={group.id}

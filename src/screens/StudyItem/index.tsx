@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Day } from '../../../contract/days';
 import { longDay } from '../../component/format';
@@ -7,8 +7,9 @@ import { Empty, Notice } from '../../component/Notice';
 import { Passage, Prompts } from '../../component/Passage';
 import { Screen } from '../../component/Screen';
 import { SectionTitle, Text } from '../../component/Text';
-import { useAppSelector, useDayIsOpen } from '../../store/hooks';
+import { useAppDispatch, useAppSelector, useDayIsOpen, useTask } from '../../store/hooks';
 import { selectItem, selectResponse } from '../../store/selectors';
+import { stopEditingResponse } from '../../store/writes';
 import { draftKeys } from '../../store/writing';
 import { layout, space, themed } from '../../theme';
 import { Editor } from './Editor';
@@ -21,6 +22,10 @@ export function StudyItem({ route }: StaticScreenProps<{ day: Day; editing?: boo
   const response = useAppSelector(state => selectResponse(state, day));
   const hasDraft = useAppSelector(state => draftKeys.response(day) in state.writing.drafts);
   const isOpen = useDayIsOpen(day);
+  const dispatch = useAppDispatch();
+  useEffect(() => () => dispatch(stopEditingResponse(day)), [dispatch, day]);
+  // Kept here, since a write swaps the editor and the saved response before it is known to be saved.
+  const task = useTask();
 
   if (!item) {
     return (
@@ -31,8 +36,8 @@ export function StudyItem({ route }: StaticScreenProps<{ day: Day; editing?: boo
   }
 
   function reflection(): ReactElement {
-    if (isOpen && (hasDraft || !response)) return <Editor day={day} saved={response} />;
-    if (response) return <SavedResponse response={response} isOpen={isOpen} />;
+    if (isOpen && (hasDraft || !response)) return <Editor day={day} saved={response} task={task} />;
+    if (response) return <SavedResponse response={response} isOpen={isOpen} task={task} />;
     const text = hasDraft
       ? 'Your words are kept on Today, under “Not sent”.'
       : 'A new reading is waiting on Today.';

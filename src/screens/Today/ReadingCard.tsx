@@ -8,7 +8,7 @@ import { Flame } from '../../component/Flame';
 import { Sending, Status } from '../../component/Status';
 import { Text } from '../../component/Text';
 import { useAppSelector } from '../../store/hooks';
-import { selectPersonalStreak, selectResponse } from '../../store/selectors';
+import { selectPersonalStreak, selectResponse, selectUnsavedDrafts } from '../../store/selectors';
 import { draftKeys } from '../../store/writing';
 import { layout, radius, space, themed, useColors } from '../../theme';
 
@@ -21,9 +21,7 @@ export function ReadingCard({ item, onPress }: { item: StudyItem; onPress: () =>
   const styles = useStyles();
   const { accent } = useColors();
   const response = useAppSelector(state => selectResponse(state, item.day));
-  const hasDraft = useAppSelector(state =>
-    Boolean(state.writing.drafts[draftKeys.response(item.day)]?.text.trim()),
-  );
+  const hasDraft = useAppSelector(state => draftKeys.response(item.day) in selectUnsavedDrafts(state));
   const streak = useAppSelector(selectPersonalStreak);
   const invitation = hasDraft ? 'Continue writing' : 'Read and reflect';
 
