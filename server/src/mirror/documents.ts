@@ -64,7 +64,7 @@ export async function readContent(ctx: Context, jobs: MirrorJob[]): Promise<Reco
   // Read last, so that it shows every removal that came before those words.
   const members = await ctx.db
     .selectFrom('members')
-    .select(['groupId', sql<string[]>`array_agg(user_id)`.as('ids')])
+    .select(['groupId', sql<string[]>`json_agg(user_id)`.as('ids')])
     .where(among('groupId', Object.keys(content)))
     .groupBy('groupId')
     .execute();

@@ -4,7 +4,7 @@ import { checkText, textRules } from '../../../contract/text.ts';
 import { asUser } from '../accounts/users.ts';
 import type { Context } from '../context.ts';
 import { roleIn } from '../groups/access.ts';
-import type { Handlers } from '../http/handlers.ts';
+import type { Handlers, Json } from '../http/handlers.ts';
 import { Refusal } from '../http/refusal.ts';
 import { editResponse } from '../responses/responses.ts';
 import { lockGroups, recount } from '../streaks/group.ts';
@@ -25,19 +25,21 @@ async function requireMember(ctx: Context, groupId: string, userId: string): Pro
 export const messageHandlers = {
   // The busiest write: its checks, its row and (by trigger) its mirror job are one statement.
   'POST /messages': async (ctx, { id, groupId, day, text }, { userId }) => {
-    const { rows } = await sql<Message>`
-      insert into messages (id, group_id, day, author_id, text, created_at)
-      select ${id}::uuid, r.group_id, r.day, r.author_id, ${text}::text, ${ctx.now()}::timestamptz
-      from reflections r join members m on (m.group_id, m.user_id) = (r.group_id, r.author_id)
-      where r.group_id = ${groupId} and r.day = ${day} and r.author_id = ${userId}
-      on conflict (id) do nothing
-      returning ${messageColumns}`
+    const { rows } = await sql<{ message: Json }>`
+      with sent as (
+        insert into messages (id, group_id, day, author_id, text, created_at)
+        select ${id}::uuid, r.group_id, r.day, r.author_id, ${text}::text, ${ctx.now()}::timestamptz
+        from reflections r join members m on (m.group_id, m.user_id) = (r.group_id, r.author_id)
+        where r.group_id = ${groupId} and r.day = ${day} and r.author_id = ${userId}
+        on conflict (id) do nothing
+        returning ${messageColumns}
+      ) select to_json(sent)::text as message from sent`
       .execute(ctx.db)
       .catch((error: { code?: string }) => {
         // The account was deleted while this reply waited for it.
         throw error.code === FOREIGN_KEY_VIOLATION ? new Refusal('unauthorized') : error;
       });
-    if (rows.length) return rows[0];
+    if (rows.length) return rows[0].message;
 
     return asUser(ctx, userId, async tx => {
       const [earlier] = await readMessages(tx, [id]);
