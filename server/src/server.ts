@@ -3,8 +3,7 @@ import type { Context } from './context.ts';
 import { migrate } from './database/migrate.ts';
 import { buildApp } from './http/app.ts';
 import { startSweeps } from './jobs/sweeps.ts';
-import { startWorkers } from './jobs/workers.ts';
-import { startMirrorWorker } from './mirror/worker.ts';
+import { createQueues, startWorkers } from './jobs/workers.ts';
 
 export interface ListenOptions {
   host: string;
@@ -24,11 +23,11 @@ export async function startServer(
   ctx: Context,
   { host, port, trustedProxies }: ListenOptions,
 ): Promise<Server> {
+  await createQueues(ctx);
   await migrate(ctx.db);
-  await startWorkers(ctx);
+  const wakeMirror = await startWorkers(ctx);
   const sweeps = await startSweeps(ctx);
-  const mirror = startMirrorWorker(ctx);
-  const app = buildApp(ctx, { trustedProxies, afterWrite: mirror.wake });
+  const app = buildApp(ctx, { trustedProxies, afterWrite: wakeMirror });
   let stopping = false;
   // Kept alive, the connection of a request in hand would hold up the stop for over a minute.
   app.addHook('onSend', (_request, reply, _payload, done) => {
@@ -41,12 +40,12 @@ export async function startServer(
     port: (app.server.address() as AddressInfo).port,
     async catchUp() {
       await sweeps.run();
-      await Promise.all([mirror.wake(), ctx.jobs.drain()]);
+      await ctx.jobs.drain();
     },
     async stop() {
       stopping = true;
       await Promise.all([app.close(), sweeps.stop()]);
-      await Promise.all([mirror.stop(), ctx.jobs.stop({ timeout: 10_000 })]);
+      await ctx.jobs.stop({ timeout: 10_000 });
       await Promise.all([ctx.db.destroy(), ctx.firestore?.terminate()]);
     },
   };

@@ -1,47 +1,55 @@
 import type { Job, JobResultStatus, QueueOptions } from 'pg-boss';
 import { forgetFirebaseUser } from '../accounts/deletion.ts';
 import type { Context } from '../context.ts';
+import type { MirrorJob } from '../mirror/documents.ts';
+import { copyToMirror } from '../mirror/mirror.ts';
 import { deliver } from '../push/deliver.ts';
 
 const DAY_SECONDS = 86_400;
+/** For work that must happen, however long an outage lasts. */
+const UNTIL_DONE = { retryLimit: 2_000_000_000, retentionSeconds: 365 * DAY_SECONDS };
 
 const queues = {
-  // It must happen, however long an outage lasts.
-  forget: {
-    retryLimit: 2_000_000_000,
-    retentionSeconds: 365 * DAY_SECONDS,
-    retryDelay: 60,
-    expireInSeconds: 60,
-  },
+  mirror: { ...UNTIL_DONE, retryDelay: 2, expireInSeconds: 20 },
+  forget: { ...UNTIL_DONE, retryDelay: 60, expireInSeconds: 60 },
   push: { retryLimit: 5, retryDelay: 10, retryBackoff: true, expireInSeconds: 300 },
 } satisfies Record<string, QueueOptions>;
 
-async function startQueue<Data>(
-  ctx: Context,
-  queue: keyof typeof queues,
-  handle: (ctx: Context, data: Data) => Promise<void>,
-): Promise<void> {
-  // Not the error itself, which would be stored with the job.
-  const outcome = (data: Data): Promise<JobResultStatus> =>
-    handle(ctx, data).then(
+export async function createQueues(ctx: Context): Promise<void> {
+  ctx.jobs.on('error', error => ctx.report(error, 'jobs'));
+  await ctx.jobs.start();
+  for (const [name, options] of Object.entries(queues)) {
+    await ctx.jobs.createQueue(name, { ...options, deleteAfterSeconds: 60 });
+  }
+}
+
+/** Returns the function that wakes the mirror, so that a message need not wait for its next poll. */
+export async function startWorkers(ctx: Context): Promise<() => void> {
+  const polling = { pollingIntervalSeconds: 1, burstWhenBatchFull: true };
+  const outcome = (queue: string, work: Promise<void>): Promise<JobResultStatus> =>
+    work.then(
       () => 'completed',
       error => {
         ctx.report(error, `${queue} job`);
         return 'failed';
       },
     );
-  await ctx.jobs.createQueue(queue, { ...queues[queue], deleteAfterSeconds: 60 });
-  await ctx.jobs.work(
-    queue,
-    { pollingIntervalSeconds: 1, burstWhenBatchFull: true, batchSize: 2, perJobResults: true },
-    (jobs: Job<Data>[]) =>
-      Promise.all(jobs.map(async ({ id, data }) => ({ id, status: await outcome(data) }))),
-  );
-}
+  const workEach = <Data>(queue: keyof typeof queues, handle: (ctx: Context, data: Data) => Promise<void>) =>
+    ctx.jobs.work(queue, { ...polling, batchSize: 2, perJobResults: true }, (jobs: Job<Data>[]) =>
+      Promise.all(
+        jobs.map(async ({ id, data }) => ({ id, status: await outcome(queue, handle(ctx, data)) })),
+      ),
+    );
 
-export async function startWorkers(ctx: Context): Promise<void> {
-  ctx.jobs.on('error', error => ctx.report(error, 'jobs'));
-  await ctx.jobs.start();
-  await startQueue(ctx, 'forget', forgetFirebaseUser);
-  await startQueue(ctx, 'push', deliver);
+  await workEach('forget', forgetFirebaseUser);
+  await workEach('push', deliver);
+  const mirror = await ctx.jobs.work<MirrorJob>('mirror', { ...polling, batchSize: 200 }, async jobs => {
+    const copied = copyToMirror(
+      ctx,
+      jobs.map(job => job.data),
+    );
+    // Not the error itself, which would be stored with the job.
+    if ((await outcome('mirror', copied)) === 'failed') throw new Error('failed');
+  });
+  return () => ctx.jobs.notifyWorker(mirror);
 }

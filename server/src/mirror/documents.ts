@@ -11,8 +11,8 @@ import { readMessages } from '../threads/rows.ts';
 /** Queued by the database's triggers. A job says what to look at, never what to write. */
 export interface MirrorJob {
   groupId: string;
-  day: Day | null;
-  messageId: string | null;
+  day?: Day;
+  messageId?: string;
 }
 
 export interface GroupContent {

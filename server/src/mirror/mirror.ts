@@ -1,7 +1,7 @@
 import type { DocumentSnapshot, Firestore, WriteBatch } from 'firebase-admin/firestore';
 import { sql } from 'kysely';
 import { mirrorPaths } from '../../../contract/mirror.ts';
-import type { Context } from '../context.ts';
+import { transaction, type Context } from '../context.ts';
 import { readContent, type GroupContent, type MirrorJob } from './documents.ts';
 
 const MAX_ROUNDS = 6;
@@ -68,19 +68,21 @@ async function commit(
   }
 }
 
-export async function copyToMirror(tx: Context, jobs: MirrorJob[]): Promise<void> {
-  const { firestore } = tx;
+export async function copyToMirror(ctx: Context, jobs: MirrorJob[]): Promise<void> {
+  const { firestore } = ctx;
   if (!firestore) return;
   const groupIds = [...new Set(jobs.map(job => job.groupId))];
-  await waitForTurn(tx, groupIds);
-  for (let round = 0; round < MAX_ROUNDS; round++) {
-    const groups = await inTime(
-      firestore.getAll(...groupIds.map(id => firestore.doc(mirrorPaths.group(id)))),
-    );
-    const content = await readContent(tx, jobs);
-    const parts = Map.groupBy(groups, (_group, index) => Math.floor(index / GROUPS_PER_COMMIT));
-    const done = await Promise.all([...parts.values()].map(part => commit(firestore, part, content)));
-    if (done.every(Boolean)) return;
-  }
-  throw failure('mirror/overtaken');
+  await transaction(ctx, async tx => {
+    await waitForTurn(tx, groupIds);
+    for (let round = 0; round < MAX_ROUNDS; round++) {
+      const groups = await inTime(
+        firestore.getAll(...groupIds.map(id => firestore.doc(mirrorPaths.group(id)))),
+      );
+      const content = await readContent(tx, jobs);
+      const parts = Map.groupBy(groups, (_group, index) => Math.floor(index / GROUPS_PER_COMMIT));
+      const done = await Promise.all([...parts.values()].map(part => commit(firestore, part, content)));
+      if (done.every(Boolean)) return;
+    }
+    throw failure('mirror/overtaken');
+  });
 }

@@ -134,9 +134,7 @@ export async function startCluster({ mirror = false } = {}) {
 
     jobsDone: () =>
       until('the jobs are done', async () => {
-        const waiting =
-          await query`select from mirror_jobs union all select from pgboss.job where state < 'completed' limit 1`;
-        return !waiting.length;
+        return !(await query`select from pgboss.job where state < 'completed' limit 1`).length;
       }),
 
     async stop() {

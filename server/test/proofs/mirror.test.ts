@@ -3,13 +3,11 @@ import { after, afterEach, before, describe, test } from 'node:test';
 import { utcDay } from '../../../contract/days.ts';
 import { mirrorPaths } from '../../../contract/mirror.ts';
 import { needs } from '../../../dev/programs.ts';
-import { transaction } from '../../src/context.ts';
 import { copyToMirror } from '../../src/mirror/mirror.ts';
 import { groupOf, reply, respond } from '../support.ts';
 import { assertMirrorEqualsDatabase, START, startCluster, times, until } from './cluster.ts';
 
 const day = utcDay(START);
-const copy = (ctx, jobs) => transaction(ctx, tx => copyToMirror(tx, jobs));
 
 describe('the mirror under two servers', needs('postgres', 'firestore'), () => {
   let cluster, servers;
@@ -35,7 +33,7 @@ describe('the mirror under two servers', needs('postgres', 'firestore'), () => {
       const commit = real.commit.bind(real);
       return Object.assign(real, { commit: () => around(commit) });
     }
-    return copy({ ...ctx, firestore: Object.assign(Object.create(ctx.firestore), { batch }) }, jobs);
+    return copyToMirror({ ...ctx, firestore: Object.assign(Object.create(ctx.firestore), { batch }) }, jobs);
   }
 
   /** Starts a copy that gives up on its commit, and gives the function that delivers that commit late. */
@@ -104,7 +102,7 @@ describe('the mirror under two servers', needs('postgres', 'firestore'), () => {
     await cluster.jobsDone();
     await deliver();
     assert.equal((await read(pathOf(message))).text, '');
-    await copy(servers[1].ctx, [jobFor(message)]);
+    await copyToMirror(servers[1].ctx, [jobFor(message)]);
     assert.equal((await read(pathOf(message))).text, '');
   });
 

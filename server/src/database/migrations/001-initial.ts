@@ -159,17 +159,18 @@ create table nudges (
 create index on nudges (to_user_id);
 
 -- Triggers queue the mirror's jobs, so that no write can forget its job and a reply is one statement.
-create table mirror_jobs (
-  group_id uuid not null,
-  day date,
-  message_id uuid,
-  seq bigint generated always as identity primary key,
-  due_at timestamptz not null default now()
-);
+create function queue_mirror(group_id uuid, day date, message_id uuid) returns void language plpgsql as $$
+begin
+  insert into pgboss.job (name, data, retry_limit, retry_delay, expire_seconds, deletion_seconds, keep_until)
+  select q.name, jsonb_strip_nulls(jsonb_build_object('groupId', $1, 'day', $2, 'messageId', $3)),
+    q.retry_limit, q.retry_delay, q.expire_seconds, q.deletion_seconds,
+    now() + q.retention_seconds * interval '1 second'
+  from pgboss.queue q where q.name = 'mirror';
+end $$;
 
 create function message_changed() returns trigger language plpgsql as $$
 begin
-  insert into mirror_jobs values (
+  perform queue_mirror(
     new.group_id, case when coalesce(new.response_id, old.response_id) is not null then new.day end, new.id);
   return null;
 end $$;
@@ -178,10 +179,10 @@ create trigger mirror after insert or update on messages for each row execute fu
 create function group_changed() returns trigger language plpgsql as $$
 begin
   if old.responded_count > 0 and old.open_day <> new.open_day then
-    insert into mirror_jobs values (new.id, old.open_day);
+    perform queue_mirror(new.id, old.open_day, null);
   end if;
   if new.responded_count > 0 or old.member_count <> new.member_count then
-    insert into mirror_jobs values (new.id, new.open_day);
+    perform queue_mirror(new.id, new.open_day, null);
   end if;
   return null;
 end $$;
@@ -191,7 +192,7 @@ create trigger mirror after update on groups for each row
 
 -- For a mirror that is empty, as after a restore.
 create function queue_whole_mirror() returns void language sql as $$
-  insert into mirror_jobs select id, open_day from groups;
-  insert into mirror_jobs select group_id, case when response_id is not null then day end, id from messages;
+  select queue_mirror(id, open_day, null) from groups;
+  select queue_mirror(group_id, case when response_id is not null then day end, id) from messages;
 $$;
 `;
