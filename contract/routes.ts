@@ -44,6 +44,7 @@ const token = z.string().regex(/^[\x20-\x7e]{1,1024}$/, 'must be 1 to 1024 ASCII
 const email = text(textRules.email);
 const inviteCode = { code: text(textRules.inviteCode) };
 const writtenAt = instant.optional().describe('when the person pressed Submit or Delete');
+const editId = id.optional().describe('an edit that repeats this id changes nothing');
 const sharedGroupIds = z.array(id).max(500);
 const signedIn = z.object({ customToken: z.string() });
 const webAuthnOptions = z.object({ challenge: z.string() }).describe('WebAuthn options, in their JSON form');
@@ -125,6 +126,7 @@ export const signedInRoutes = {
       groups: z.array(group),
     }),
   ),
+  'GET /items/:day': route('One date’s item.', { day }, studyItem, 'no_item'),
   'POST /responses': route(
     'Saves the day’s response, and shares it with those of the groups that are the caller’s.',
     { id, day, text: text(textRules.response), sharedGroupIds: sharedGroupIds.default([]), writtenAt },
@@ -136,7 +138,13 @@ export const signedInRoutes = {
   ),
   'PATCH /responses/:id': route(
     'Edits a response and its reflections.',
-    { id, text: text(textRules.response).optional(), sharedGroupIds: sharedGroupIds.optional(), writtenAt },
+    {
+      id,
+      text: text(textRules.response).optional(),
+      sharedGroupIds: sharedGroupIds.optional(),
+      writtenAt,
+      editId,
+    },
     response,
     'day_closed',
     'not_found',
@@ -267,7 +275,7 @@ export const signedInRoutes = {
   ),
   'PATCH /messages/:id': route(
     'Edits a reply (1000 characters at most), or the response behind a reflection.',
-    { id, text: text({ ...textRules.response, label: 'Message' }), writtenAt },
+    { id, text: text({ ...textRules.response, label: 'Message' }), writtenAt, editId },
     message,
     'not_found',
     'not_member',

@@ -132,10 +132,12 @@ describe('groups', needs('chromium'), () => {
   test('a past day can be read without a reflection, but not answered', async () => {
     const { people, group } = await world.circle(2);
     await people[0].share('Yesterday’s words', group);
+    const { prompts } = world.stack.ctx.plan(world.today());
     await world.goTo('08:00', 1);
     const person = await world.phone(people[1]);
     await person.tap(/^Tuesday Circle/, /1 response$/);
     await person.sees('Yesterday’s words');
+    await person.sees(prompts[0]);
     assert.equal(await person.field('Reply').count(), 0);
   });
 

@@ -2,10 +2,10 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import getPort from 'get-port';
 import { addDays, instantIn, dayIn } from '../contract/days.ts';
 import { launchChromium } from '../dev/chromium.ts';
 import { servePreview } from '../dev/preview.ts';
+import { freePort } from '../dev/services/listen.ts';
 import { codeIn } from '../dev/services/mailbox.ts';
 import { startStack } from '../dev/stack.ts';
 
@@ -118,7 +118,7 @@ export function worldForSuite(now?) {
 
 export async function startWorld(now = '2030-06-10T13:00:00Z') {
   const [stack, browser] = await Promise.all([startStack({ now }), launchChromium()]);
-  const preview = await servePreview(stack, await getPort());
+  const preview = await servePreview(stack, await freePort());
   const crashes = [];
   let accounts = 0;
 

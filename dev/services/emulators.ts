@@ -3,10 +3,9 @@ import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
-import getPort from 'get-port';
 import { DEMO_PROJECT } from '../addresses.ts';
 import { programs } from '../programs.ts';
-import { listen, LOOPBACK, type Service } from './listen.ts';
+import { freePort, listen, LOOPBACK, type Service } from './listen.ts';
 
 export async function startAuthEmulator(port?: number): Promise<Service> {
   // The module and not the firebase-tools command, which phones home.
@@ -19,7 +18,7 @@ export async function startAuthEmulator(port?: number): Promise<Service> {
 /** Google's own emulator, with our rules. Null where it is not installed. */
 export async function startFirestoreEmulator(wantedPort?: number): Promise<Service | null> {
   if (!programs.firestore) return null;
-  const port = wantedPort ?? (await getPort());
+  const port = wantedPort ?? (await freePort());
   const rules = fileURLToPath(new URL('../../server/firestore.rules', import.meta.url));
   const main = 'com.google.cloud.datastore.emulator.firestore.CloudFirestore';
   const args = [

@@ -3,9 +3,8 @@ import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import getPort from 'get-port';
 import { howToGet, programs } from '../programs.ts';
-import { LOOPBACK } from './listen.ts';
+import { freePort, LOOPBACK } from './listen.ts';
 
 export interface Postgres {
   url: string;
@@ -26,7 +25,7 @@ export async function startPostgres(settings: Record<string, string> = {}): Prom
   const run = (program: string, ...args: string[]) =>
     promisify(execFile)(join(bin, program), ['-D', folder, ...args], { ...owner, cwd: folder });
 
-  const port = await getPort();
+  const port = await freePort();
   const options = Object.entries({
     ...settings,
     port,

@@ -37,6 +37,7 @@ const expected = {
   'PUT /devices': anyAccount(),
   'DELETE /devices/:id': anyAccount(),
   'GET /today': anyAccount(),
+  'GET /items/:day': anyAccount(),
   'POST /responses': signedIn('ok', ...Array(4).fill('409 already_responded')),
   'PATCH /responses/:id': authors,
   'DELETE /responses/:id': authors,

@@ -130,3 +130,18 @@ test('past days come newest first, 30 a page, with their counts of reflections',
   assert.deepEqual(await page(), newestFirst.slice(0, 30));
   assert.deepEqual(await page(newestFirst[29].day), newestFirst.slice(30));
 });
+
+test('an edit that arrives again after a later one does not put the older words back', async () => {
+  const { id, day, author, texts, reflection } = await conversation();
+  const targets = {
+    'PATCH /responses/:id': reflection.responseId,
+    'PATCH /messages/:id': (await reply(author, id, day)).id,
+  };
+  for (const [route, targetId] of Object.entries(targets)) {
+    const older = { id: targetId, text: 'Older', editId: randomUUID() };
+    await author.call(route, older);
+    await author.call(route, { id: targetId, text: 'Newer', editId: randomUUID() });
+    assert.equal((await author.call(route, older)).text, 'Newer');
+  }
+  assert.deepEqual(await texts(), ['Newer', 'Newer']);
+});

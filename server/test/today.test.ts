@@ -65,3 +65,14 @@ test('items are back after an outage longer than the days published ahead', asyn
   const day = await nextNoon(stack, 400);
   assert.equal((await (await person(stack, 'reader')).call('GET /today')).item.day, day);
 });
+
+test('an earlier date’s item can be fetched, and a date without one says so', async () => {
+  const reader = await person(stack, 'reader');
+  const { day, item } = await reader.call('GET /today');
+  await nextNoon(stack, 2);
+  assert.deepEqual(await reader.call('GET /items/:day', { day }), item);
+  await assert.rejects(reader.call('GET /items/:day', { day: '2001-01-01' }), {
+    status: 409,
+    code: 'no_item',
+  });
+});

@@ -8,6 +8,12 @@ export const loadProfile = (): Thunk => async dispatch => {
   dispatch(cacheActions.profileLoaded(await dispatch(call('GET /me', {}))));
 };
 
+const loadItem =
+  (day: Day): Thunk =>
+  async dispatch => {
+    dispatch(cacheActions.itemLoaded(await dispatch(call('GET /items/:day', { day }))));
+  };
+
 export const loadGroup =
   (id: string): Thunk =>
   async dispatch => {
@@ -32,6 +38,14 @@ export const loadThread =
   async dispatch => {
     const thread = await dispatch(call('GET /groups/:id/days/:day/messages', { id: groupId, day }, groupId));
     dispatch(cacheActions.threadLoaded({ groupId, day, ...thread }));
+  };
+
+/** A past day's talk needs its passage, which the phone may never have had. */
+export const loadConversation =
+  (groupId: string, day: Day): Thunk =>
+  (dispatch, getState) => {
+    if (!getState().cache.items[day]) dispatch(inBackground(loadItem(day)));
+    return dispatch(loadThread(groupId, day));
   };
 
 export const loadInvite =

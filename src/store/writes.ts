@@ -48,7 +48,7 @@ export const saveResponse =
     await dispatch(
       enqueue(
         saved
-          ? { route: 'PATCH /responses/:id', input, day }
+          ? { route: 'PATCH /responses/:id', input: { ...input, editId: newId() }, day }
           : { route: 'POST /responses', input: { ...input, day }, day },
         draftKeys.response(day),
       ),
@@ -73,7 +73,10 @@ export const sendReply = (groupId: string, day: Day, text: string): Thunk =>
   );
 
 export const editReply = ({ id, groupId, day }: ShownMessage, text: string): Thunk =>
-  enqueue({ route: 'PATCH /messages/:id', input: { id, text }, groupId, day }, draftKeys.edit(id));
+  enqueue(
+    { route: 'PATCH /messages/:id', input: { id, text, editId: newId() }, groupId, day },
+    draftKeys.edit(id),
+  );
 
 export const deleteMessage =
   ({ id, groupId, day, responseId, version }: ShownMessage): Thunk =>
@@ -86,7 +89,7 @@ export const deleteMessage =
     }
     // The server has not named this reflection yet, so it is un-shared through its response.
     const sharedGroupIds = response.sharedGroupIds.filter(other => other !== groupId);
-    const input = { id: responseId, sharedGroupIds, writtenAt: dispatch(writtenAtFor(day)) };
+    const input = { id: responseId, sharedGroupIds, editId: newId(), writtenAt: dispatch(writtenAtFor(day)) };
     return dispatch(enqueue({ route: 'PATCH /responses/:id', input, day }));
   };
 

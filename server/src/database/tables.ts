@@ -89,6 +89,7 @@ export interface Tables {
     editedAt: Date | null;
     deleted: Generated<boolean>;
   };
+  appliedEdits: { id: string; expiresAt: Date };
   groupDays: { groupId: string; day: Day; memberCount: number; shareCount: number; awaitedIds: string[] };
   nudges: { groupId: string; day: Day; fromUserId: string; toUserId: string; sentAt: Date };
 

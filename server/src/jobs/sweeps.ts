@@ -13,7 +13,7 @@ export interface Sweeps {
 }
 
 async function dropExpired(ctx: Context): Promise<void> {
-  for (const table of ['signInCodes', 'passkeyChallenges', 'rateLimits'] as const) {
+  for (const table of ['signInCodes', 'passkeyChallenges', 'rateLimits', 'appliedEdits'] as const) {
     await ctx.db.deleteFrom(table).where('expiresAt', '<=', ctx.now()).execute();
   }
 }

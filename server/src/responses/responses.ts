@@ -7,6 +7,7 @@ import type { Handlers } from '../http/handlers.ts';
 import { Refusal } from '../http/refusal.ts';
 import { recomputePersonalStreak } from '../streaks/personal.ts';
 import { findItemId, itemsAsJson } from '../study/items.ts';
+import { isRepeatedEdit } from './edits.ts';
 import { shareWith, unshareEverywhere } from './reflections.ts';
 import { selectResponse, selectResponses } from './rows.ts';
 
@@ -71,7 +72,7 @@ export const responseHandlers = {
 
   'PATCH /responses/:id': (ctx, changes, { userId }) =>
     asUser(ctx, userId, async (tx, user) => {
-      await editResponse(tx, user, changes);
+      if (!(await isRepeatedEdit(tx, changes.editId))) await editResponse(tx, user, changes);
       return ownResponse(tx, changes.id, userId);
     }),
 

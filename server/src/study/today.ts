@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { addDays, dayIn, utcDay, type Day } from '../../../contract/days.ts';
 import type { Response } from '../../../contract/entities.ts';
+import { loadUser } from '../accounts/users.ts';
 import { presentGroups, selectGroups, type GroupRow } from '../groups/rows.ts';
 import type { Handlers } from '../http/handlers.ts';
 import { Refusal } from '../http/refusal.ts';
 import { selectResponses } from '../responses/rows.ts';
 import { nextItemDay, shownStreak } from '../streaks/personal.ts';
-import { itemsAsJson } from './items.ts';
+import { findItemId, itemsAsJson } from './items.ts';
 
 const UPCOMING_DAYS = 7;
 
@@ -20,6 +21,13 @@ interface TodayRow {
 }
 
 export const todayHandlers = {
+  'GET /items/:day': async (ctx, { day }, { userId }) => {
+    await loadUser(ctx, userId);
+    const id = await findItemId(ctx, day);
+    if (!id) throw new Refusal('no_item');
+    return (await itemsAsJson(ctx, [id]))[0];
+  },
+
   // One query, which covers every date that it can be in some zone, since the user's is not known yet.
   'GET /today': async (ctx, _input, { userId }) => {
     const now = ctx.now();

@@ -6,6 +6,7 @@ import type { Context } from '../context.ts';
 import { roleIn } from '../groups/access.ts';
 import type { Handlers, Json } from '../http/handlers.ts';
 import { Refusal } from '../http/refusal.ts';
+import { isRepeatedEdit } from '../responses/edits.ts';
 import { editResponse } from '../responses/responses.ts';
 import { lockGroups, recount } from '../streaks/group.ts';
 import { edited, erased, messageColumns, readMessages } from './rows.ts';
@@ -49,9 +50,10 @@ export const messageHandlers = {
     });
   },
 
-  'PATCH /messages/:id': (ctx, { id, text, writtenAt }, { userId }) =>
+  'PATCH /messages/:id': (ctx, { id, text, writtenAt, editId }, { userId }) =>
     asUser(ctx, userId, async (tx, user) => {
       const message = await ownMessage(tx, id, userId);
+      if (await isRepeatedEdit(tx, editId)) return message;
       await requireMember(tx, message.groupId, userId);
       if (message.deleted) throw new Refusal('not_found');
       if (message.responseId) {

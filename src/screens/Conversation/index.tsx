@@ -7,7 +7,7 @@ import { shortDay } from '../../component/format';
 import { Frame } from '../../component/Screen';
 import { useAppDispatch, useAppSelector, useGroup, useLoad, useWatch } from '../../store/hooks';
 import { watchThread } from '../../store/live';
-import { loadThread } from '../../store/loads';
+import { loadConversation } from '../../store/loads';
 import { selectDetails, selectItem, selectResponse, selectToday } from '../../store/selectors';
 import { startEditingResponse } from '../../store/writes';
 import { Composer, ReadOnlyNote } from './Composer';
@@ -33,7 +33,7 @@ export function Conversation({ route }: StaticScreenProps<{ groupId: string; day
   const locked = !canReply && !dayIsOver;
   // The server unlocks the thread only once our share has reached it.
   const shareArrived = useAppSelector(state => state.cache.responses[day]?.sharedGroupIds.includes(groupId));
-  const load = useLoad(() => loadThread(groupId, day), [groupId, day, shareArrived]);
+  const load = useLoad(() => loadConversation(groupId, day), [groupId, day, shareArrived]);
   useWatch(watchThread, groupId, day, !locked && Boolean(thread?.loaded));
 
   function writeReflection(): void {

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { addDays, dayIn, type Day } from '../../../contract/days';
-import type { Group, Invite, Member, Message, User } from '../../../contract/entities';
+import type { Group, Invite, Member, Message, StudyItem, User } from '../../../contract/entities';
 import type { Answer } from '../../../contract/routes';
 import { ticked } from '../status';
 import { sent } from '../writing';
@@ -57,6 +57,10 @@ const slice = createSlice({
       else delete cache.responses[day];
       cache.streak = { day, before: Math.max(0, personalStreak - (response ? 1 : 0)) };
       keepGroups(cache, groups);
+    },
+
+    itemLoaded(cache, { payload }: PayloadAction<StudyItem>) {
+      cache.items[payload.day] = payload;
     },
 
     monthLoaded(cache, { payload }: PayloadAction<{ month: string } & Answer<'GET /responses'>>) {

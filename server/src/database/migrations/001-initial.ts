@@ -138,6 +138,9 @@ create index on messages (response_id) where response_id is not null;
 create unique index on messages (group_id, day, author_id) where response_id is not null and not deleted;
 create view reflections as select * from messages where response_id is not null and not deleted;
 
+create table applied_edits (id uuid primary key, expires_at timestamptz not null);
+create index on applied_edits (expires_at);
+
 -- A group's date as it stood at its midnight. Only a late share from someone awaited changes it.
 create table group_days (
   group_id uuid not null references groups,
