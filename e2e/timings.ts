@@ -3,7 +3,7 @@ import { buildPreview } from '../dev/preview.ts';
 import { startWorld } from './support.ts';
 
 const RUNS = 9;
-const median = values => Math.round(values.toSorted((a, b) => a - b)[values.length >> 1]);
+const median = values => Math.round(values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)]);
 
 /** In the page: resolves with the time at which the frame that first holds `words` is painted. */
 function painted(words) {
