@@ -38,7 +38,7 @@ export function demoApp(httpAgent?: Agent): App {
   return initializeApp({ projectId: DEMO_PROJECT, credential, httpAgent }, randomUUID());
 }
 
-export function loopbackMessaging(port: number): Messaging {
+function loopbackMessaging(port: number): Messaging {
   const credential = { getAccessToken: async () => ({ access_token: 'local', expires_in: 3600 }) };
   const app = initializeApp(
     { projectId: DEMO_PROJECT, credential, httpAgent: loopbackAgent(port) },

@@ -20,12 +20,13 @@ for (const [name, wanted] of Object.entries(app.devPorts)) {
     console.log(`Port ${wanted} is taken, so the ${name} is on ${port}. A phone build expects ${wanted}.`);
 }
 
+// The sample readers' own codes are not worth printing.
+let ready = false;
 const stack = await startStack({
   dataFolder,
   ports,
   now: existsSync(dataFolder) ? undefined : sampleStart(),
-  onMail: mail =>
-    mail.to.startsWith('sample-') || console.log(`Sign-in code for ${mail.to}: ${codeIn(mail)}`),
+  onMail: mail => ready && console.log(`Sign-in code for ${mail.to}: ${codeIn(mail)}`),
 });
 
 // The emulators start empty. Giving them back the users keeps people signed in between runs.
@@ -41,6 +42,7 @@ closeWithGrace({ delay: 15_000, logger: false }, async ({ err }) => {
   await stack.stop();
 });
 
+ready = true;
 if (!stack.ports.firestore) console.log(`No live updates: the mirror ${howToGet.firestore}`);
 console.log(`
 Scripture Study is at ${preview.url}
