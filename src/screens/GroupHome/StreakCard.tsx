@@ -10,8 +10,8 @@ import { count, shortDay } from '../../component/format';
 import { Text } from '../../component/Text';
 import { layout, space, themed } from '../../theme';
 
-/** Above this, names are left to the Members screen. */
-const MOST_NAMES = 12;
+/** A larger group's names are left to the Members screen. */
+export const SMALL_GROUP = 12;
 
 function outlook({ pendingStreak, streak, memberCount, respondedCount }: Group): string {
   if (pendingStreak) return 'Pending: this day is added at midnight.';
@@ -31,7 +31,7 @@ export function StreakCard({
 }): ReactElement {
   const styles = useStyles();
   const streak = group.pendingStreak ?? group.streak;
-  const named = members.length <= MOST_NAMES;
+  const named = members.length <= SMALL_GROUP;
   const respondersFirst = [...members].sort(
     (first, second) => Number(second.responded) - Number(first.responded),
   );

@@ -14,7 +14,7 @@ import { watchGroupDay } from '../../store/live';
 import { loadGroupHome, loadPastDays } from '../../store/loads';
 import { selectDetails, selectToday } from '../../store/selectors';
 import { layout } from '../../theme';
-import { StreakCard } from './StreakCard';
+import { SMALL_GROUP, StreakCard } from './StreakCard';
 
 export function GroupHome({ route }: StaticScreenProps<{ groupId: string }>): ReactElement {
   const { groupId } = route.params;
@@ -28,6 +28,7 @@ export function GroupHome({ route }: StaticScreenProps<{ groupId: string }>): Re
   useWatch(watchGroupDay, groupId, group.day);
 
   const open = (day: Day): void => navigation.navigate('Conversation', { groupId, day });
+  const discuss = <Button icon="talk" label="Discuss today" onPress={() => open(today)} />;
   // For someone east of the group, its own date is already over, yet not among its past days.
   const days = [
     ...(group.day < today ? [{ day: group.day, responseCount: group.respondedCount }] : []),
@@ -53,8 +54,10 @@ export function GroupHome({ route }: StaticScreenProps<{ groupId: string }>): Re
         </Text>
         {group.description ? <Text color="quiet">{group.description}</Text> : null}
       </View>
+      {/* A large group's avatars would push the main action off the screen. */}
+      {group.memberCount > SMALL_GROUP && discuss}
       <StreakCard group={group} members={members} today={today} />
-      <Button icon="talk" label="Discuss today" onPress={() => open(today)} />
+      {group.memberCount <= SMALL_GROUP && discuss}
       <View>
         <Row
           leading={<Icon name="people" color="accent" />}
