@@ -4,6 +4,11 @@ export type Day = string;
 export const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
+/** How many items `GET /today` sends ahead. */
+export const UPCOMING_DAYS = 7;
+/** A full page of a group's past days, which tells the app that there may be more. */
+export const DAYS_PER_PAGE = 30;
+
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 /** What clocks in `timeZone` show at `instant`, as if it were UTC. Throws for an unknown zone. */
@@ -26,6 +31,8 @@ export const utcDay = (instant: Date | number): Day => new Date(instant).toISOSt
 export const dayIn = (timeZone: string, instant: Date | number): Day => utcDay(wallClock(timeZone, instant));
 
 export const addDays = (day: Day, count: number): Day => utcDay(Date.parse(day) + count * DAY_MS);
+
+export const onTheHour = (hour: number): string => `${String(hour).padStart(2, '0')}:00`;
 
 /** When clocks first show `time` (HH:MM) on `day`. A time that a clock change skips moves forward. */
 export function instantIn(timeZone: string, day: Day, time: string): Date {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { themed } from '../theme';
+import { layout, themed } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -34,10 +34,8 @@ export function Avatar({ name, responded }: { name: string; responded?: boolean 
   );
 }
 
-const centered = { alignItems: 'center', justifyContent: 'center' } as const;
-
 const useStyles = themed(colors => ({
-  avatar: { ...centered, width: 40, height: 40, borderRadius: 20, backgroundColor: colors.wash },
+  avatar: { ...layout.middle, width: 40, height: 40, borderRadius: 20, backgroundColor: colors.wash },
   responded: { borderWidth: 1.5, borderColor: colors.accent },
   waiting: {
     borderWidth: 1.5,
@@ -47,7 +45,7 @@ const useStyles = themed(colors => ({
   },
   initials: { fontWeight: '700' },
   badge: {
-    ...centered,
+    ...layout.middle,
     position: 'absolute',
     right: -5,
     bottom: -5,

@@ -2,7 +2,8 @@
 import type { Day } from '../../contract/days';
 import { mirrorPaths } from '../../contract/mirror';
 import { cacheActions } from './cache/slice';
-import { hasMirror, watchDocument, watchMessages, type OnError, type Stop } from './device/mirror';
+import type { Stop } from './device/listenWhen';
+import { hasMirror, watchDocument, watchMessages, type OnError } from './device/mirror';
 import { inBackground, loadGroup, loadThread } from './loads';
 import type { Thunk } from './userStore';
 

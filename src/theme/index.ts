@@ -29,6 +29,7 @@ export const layout = StyleSheet.create({
   stack: { gap: space.md },
   tightStack: { gap: space.xs },
   centered: { alignItems: 'center', gap: space.md },
+  middle: { alignItems: 'center', justifyContent: 'center' },
   shrink: { flexShrink: 1 },
   grow: { flexGrow: 1 },
   third: { flexGrow: 1, flexBasis: '30%' },

@@ -16,6 +16,12 @@ export async function roleIn(ctx: Context, groupId: string, userId: string): Pro
   return member?.role;
 }
 
+export async function requireMember(ctx: Context, groupId: string, userId: string): Promise<Role> {
+  const role = await roleIn(ctx, groupId, userId);
+  if (!role) throw new Refusal('not_member');
+  return role;
+}
+
 /** For a caller whom a query did not find in the group, perhaps because the account is gone. */
 export async function refuseOutsider(ctx: Context, userId: string): Promise<never> {
   await loadUser(ctx, userId);
@@ -30,8 +36,7 @@ export function inGroup<Result>(
 ): Promise<Result> {
   return asUser(ctx, userId, async tx => {
     await lockGroups(tx, [groupId]);
-    const role = await roleIn(tx, groupId, userId);
-    if (!role) throw new Refusal('not_member');
+    const role = await requireMember(tx, groupId, userId);
     if (needed === 'leader' && role !== 'leader') throw new Refusal('leader_only');
     return work(tx);
   });

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { addDays, dayIn, endOfDay, HOUR_MS, instantIn, type Day } from '../../../contract/days.ts';
+import { addDays, dayIn, endOfDay, HOUR_MS, instantIn, onTheHour, type Day } from '../../../contract/days.ts';
 import type { UserRow } from '../accounts/users.ts';
 import { transaction, type Context } from '../context.ts';
 import { among } from '../database/sql.ts';
@@ -47,7 +47,7 @@ export async function followGroupHours(tx: Context, userIds: string[]): Promise<
     .forNoKeyUpdate()
     .execute();
   const moved = users.flatMap(user => {
-    const reminderTime = `${String(user.hour ?? DEFAULT_HOUR).padStart(2, '0')}:00`;
+    const reminderTime = onTheHour(user.hour ?? DEFAULT_HOUR);
     return reminderTime === user.reminderTime ? [] : { ...user, reminderTime };
   });
   await scheduleReminders(tx, moved);

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { addDays, dayIn, utcDay, type Day } from '../../../contract/days.ts';
+import { addDays, dayIn, UPCOMING_DAYS, utcDay, type Day } from '../../../contract/days.ts';
 import type { Response } from '../../../contract/entities.ts';
 import { loadUser } from '../accounts/users.ts';
 import { presentGroups, selectGroups, type GroupRow } from '../groups/rows.ts';
@@ -8,8 +8,6 @@ import { Refusal } from '../http/refusal.ts';
 import { selectResponses } from '../responses/rows.ts';
 import { nextItemDay, shownStreak } from '../streaks/personal.ts';
 import { findItemId, itemsAsJson } from './items.ts';
-
-const UPCOMING_DAYS = 7;
 
 interface TodayRow {
   timeZone: string;

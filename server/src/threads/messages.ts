@@ -3,7 +3,7 @@ import type { Message } from '../../../contract/entities.ts';
 import { checkText, textRules } from '../../../contract/text.ts';
 import { asUser } from '../accounts/users.ts';
 import type { Context } from '../context.ts';
-import { roleIn } from '../groups/access.ts';
+import { requireMember } from '../groups/access.ts';
 import type { Handlers, Json } from '../http/handlers.ts';
 import { Refusal } from '../http/refusal.ts';
 import { isRepeatedEdit } from '../responses/edits.ts';
@@ -17,10 +17,6 @@ async function ownMessage(ctx: Context, id: string, userId: string): Promise<Mes
   const [message] = await readMessages(ctx, [id]);
   if (message?.authorId !== userId) throw new Refusal('not_found');
   return message;
-}
-
-async function requireMember(ctx: Context, groupId: string, userId: string): Promise<void> {
-  if (!(await roleIn(ctx, groupId, userId))) throw new Refusal('not_member');
 }
 
 export const messageHandlers = {

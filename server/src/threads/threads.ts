@@ -1,11 +1,9 @@
 import { sql } from 'kysely';
-import { addDays, dayIn, type Day } from '../../../contract/days.ts';
+import { addDays, dayIn, DAYS_PER_PAGE, type Day } from '../../../contract/days.ts';
 import { refuseOutsider } from '../groups/access.ts';
 import { readGroup } from '../groups/rows.ts';
 import type { Handlers, Json } from '../http/handlers.ts';
 import { messageColumns } from './rows.ts';
-
-const DAYS_PER_PAGE = 30;
 
 interface ThreadRow {
   timeZone: string;

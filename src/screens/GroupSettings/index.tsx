@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { onTheHour } from '../../../contract/days';
 import { textRules } from '../../../contract/text';
 import { Button } from '../../component/Button';
 import { clockTime } from '../../component/format';
@@ -19,7 +20,7 @@ import { layout } from '../../theme';
 import { DeleteGroup } from './DeleteGroup';
 import { ManagedMember } from './ManagedMember';
 
-const hourName = (hour: number): string => clockTime(`${String(hour).padStart(2, '0')}:00`);
+const hourName = (hour: number): string => clockTime(onTheHour(hour));
 
 export function GroupSettings({ route }: StaticScreenProps<{ groupId: string }>): ReactElement {
   const { groupId: id } = route.params;

@@ -69,13 +69,11 @@ export function Calendar({ month, today, answered, onOpen }: Props): ReactElemen
   );
 }
 
-const centered = { alignItems: 'center', justifyContent: 'center' } as const;
-
 const useStyles = themed(colors => ({
   // Wider than the page's margins, so that seven full targets fit a 320-point screen.
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -15, marginTop: -space.md },
-  cell: { ...centered, width: '14.28%', height: minTarget + 2 },
-  day: { ...centered, width: 38, height: 38, borderRadius: 19 },
+  cell: { ...layout.middle, width: '14.28%', height: minTarget + 2 },
+  day: { ...layout.middle, width: 38, height: 38, borderRadius: 19 },
   today: { borderWidth: 1.5, borderColor: colors.accent },
   answered: { backgroundColor: colors.accent },
 }));

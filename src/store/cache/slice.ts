@@ -1,14 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { addDays, dayIn, type Day } from '../../../contract/days';
+import { addDays, dayIn, DAYS_PER_PAGE, UPCOMING_DAYS, type Day } from '../../../contract/days';
 import type { Group, Invite, Member, Message, StudyItem, User } from '../../../contract/entities';
 import type { Answer } from '../../../contract/routes';
 import { ticked } from '../status';
 import { sent } from '../writing';
 import { applyWrite, plain } from './apply';
 import { detailsOf, threadOf, type Cache, type Thread } from './shape';
-
-const DAYS_PER_PAGE = 30;
-const UPCOMING_DAYS = 7;
 
 type InGroup<Data> = PayloadAction<{ groupId: string } & Data>;
 
@@ -18,7 +15,7 @@ function merge(thread: Thread, incoming: Message[]): void {
   const newer = incoming.filter(message => message.version > (byId.get(message.id)?.version ?? 0));
   if (!newer.length) return;
   for (const message of newer) byId.set(message.id, message);
-  const arrived = new Set(newer.map(message => message.responseId ?? message.id));
+  const arrived = new Set(newer.flatMap(message => message.responseId ?? []));
   thread.messages = [...byId.values()]
     .filter(message => message.version > 0 || !arrived.has(message.responseId ?? ''))
     .sort((first, second) => first.seq - second.seq);

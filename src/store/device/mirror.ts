@@ -8,8 +8,8 @@ import {
 } from '@react-native-firebase/firestore';
 import type { Message } from '../../../contract/entities';
 import { addresses } from './addresses';
+import { listenWhen, type Stop } from './listenWhen';
 
-export type Stop = () => void;
 export type OnError = (error: Error & { code?: string }) => void;
 
 // Firestore's disk cache can only be cleared whole, so words in it would outlive a removal.
@@ -25,22 +25,16 @@ async function configure(): Promise<void> {
 }
 const configured = configure();
 
-function onceConfigured(listen: () => Stop): Stop {
-  let stop: Stop | undefined;
-  void configured.then(() => (stop ??= listen()));
-  return () => (stop ??= () => {})();
-}
-
 /** False on a local stack that has no Firestore emulator. */
 export const hasMirror = !emulators || Boolean(emulators.firestore);
 
 export const watchDocument = (path: string, onChange: () => void, onError: OnError): Stop =>
-  onceConfigured(() =>
+  listenWhen(configured, () =>
     onSnapshot(doc(firestore, path), snapshot => snapshot.exists() && onChange(), onError),
   );
 
 export const watchMessages = (path: string, onChange: (changed: Message[]) => void, onError: OnError): Stop =>
-  onceConfigured(() =>
+  listenWhen(configured, () =>
     onSnapshot(
       collection(firestore, path),
       snapshot => onChange(snapshot.docChanges().map(change => change.doc.data() as Message)),
